@@ -1,0 +1,61 @@
+import { DateTime } from 'luxon';
+import * as z from 'zod/mini';
+
+import { FULL_TERM_DAYS } from '../age/age';
+import { addDays, type CalendarDate } from '../time/calendar';
+import { getCalendarDate, isValidTimeZone } from '../time/zonedTime';
+import { clockTimeSchema, nameSchema } from '../validation';
+
+const MAX_AGE_YEARS = 3;
+const MAX_POST_TERM_DAYS = 6 * 7;
+
+export interface DateRange {
+  min: CalendarDate;
+  max: CalendarDate;
+}
+
+export function getBirthDateRange(today: CalendarDate): DateRange {
+  const min = DateTime.fromISO(today, { zone: 'utc' }).minus({ years: MAX_AGE_YEARS }).toISODate();
+  if (min === null) throw new RangeError(`today must be a YYYY-MM-DD date, received ${today}`);
+  return { min, max: today };
+}
+
+export function getDueDateRange(birthDate: CalendarDate): DateRange {
+  return { min: addDays(birthDate, -MAX_POST_TERM_DAYS), max: addDays(birthDate, FULL_TERM_DAYS - 1) };
+}
+
+const birthDatesSchema = z.object({
+  birthDate: z.iso.date('birthDateRequired'),
+  dueDate: z.nullable(z.iso.date('dueDateOutOfRange')),
+  timeZone: z.string().check(z.refine(isValidTimeZone, { error: 'timeZoneInvalid', abort: true })),
+});
+
+const babyInputSchema = z.extend(birthDatesSchema, {
+  name: nameSchema,
+  wakeTime: clockTimeSchema,
+  bedWindowStart: clockTimeSchema,
+  bedWindowEnd: clockTimeSchema,
+});
+
+export type BabyInput = z.infer<typeof babyInputSchema>;
+
+/** Returns the rules for a new baby, with the birth date limits that apply at `now` in the baby's zone. */
+export function createBabyInputSchema(now: number) {
+  return babyInputSchema.check(
+    z.superRefine((input, context) => {
+      if (!birthDatesSchema.safeParse(input).success) return;
+      const { birthDate, dueDate, timeZone } = input;
+      const addIssue = (field: keyof BabyInput, message: string) =>
+        context.addIssue({ code: 'custom', path: [field], message });
+
+      const birthDateRange = getBirthDateRange(getCalendarDate(now, timeZone));
+      if (birthDate > birthDateRange.max) addIssue('birthDate', 'birthDateInFuture');
+      if (birthDate < birthDateRange.min) addIssue('birthDate', 'birthDateTooOld');
+
+      const dueDateRange = getDueDateRange(birthDate);
+      if (dueDate !== null && (dueDate < dueDateRange.min || dueDate > dueDateRange.max)) {
+        addIssue('dueDate', 'dueDateOutOfRange');
+      }
+    }),
+  );
+}

@@ -1,0 +1,83 @@
+import type { SleepContent, SleepKind } from './event';
+import type { ClassifiedSleep } from './sleep';
+import type { ScheduleSettings } from '../baby/baby';
+import { getScheduleDayAfterWake, getScheduleDayAt, type ScheduleDay } from '../schedule/scheduleDay';
+import { addMinutes, getMinutesBetween } from '../time/duration';
+
+const NIGHT_RESUME_MINUTES = 30;
+const MAX_EVENING_NAP_MINUTES = 60;
+const MAX_OPEN_MINUTES: Record<SleepKind, number> = { nap: 5 * 60, night: 15 * 60 };
+
+interface SleepContext {
+  day: ScheduleDay;
+  /** End of the latest earlier night sleep. */
+  lastNightEnd: number;
+  hasMorningWake: boolean;
+  nextStart: number;
+  now: number;
+}
+
+function isEveningNap({ start, end }: SleepContent, { day, nextStart }: SleepContext): boolean {
+  return (
+    end !== null &&
+    end < day.bedWindowEnd &&
+    getMinutesBetween(start, end) <= MAX_EVENING_NAP_MINUTES &&
+    getMinutesBetween(end, nextStart) >= NIGHT_RESUME_MINUTES
+  );
+}
+
+function getSleepKind(sleep: SleepContent, context: SleepContext): SleepKind {
+  const { day, lastNightEnd, hasMorningWake, now } = context;
+  if (sleep.isKindOverridden) return sleep.kind;
+  if (getMinutesBetween(lastNightEnd, sleep.start) <= NIGHT_RESUME_MINUTES) return 'night';
+  if (sleep.start < day.wakeTime && !hasMorningWake) return 'night';
+  if (sleep.start >= day.earliestBedtime) return isEveningNap(sleep, context) ? 'nap' : 'night';
+  // The cap keeps a forgotten afternoon timer from turning into a night.
+  const end = sleep.end ?? Math.min(now, addMinutes(sleep.start, MAX_OPEN_MINUTES.nap));
+  return end > day.bedWindowEnd ? 'night' : 'nap';
+}
+
+/** Applies the nap-or-night rule and marks forgotten timers. `sleeps` must be sorted by start. */
+export function classifySleeps<T extends SleepContent>(
+  sleeps: readonly T[],
+  settings: ScheduleSettings,
+  now: number,
+): (T & ClassifiedSleep)[] {
+  const classified: (T & ClassifiedSleep)[] = [];
+  let day: ScheduleDay | undefined;
+  let lastNightEnd = -Infinity;
+  let confirmedMorningDate: string | undefined;
+
+  for (const [index, sleep] of sleeps.entries()) {
+    if (!day || sleep.start >= day.end) day = getScheduleDayAt(settings, sleep.start);
+    const nextStart = sleeps[index + 1]?.start ?? Infinity;
+    const hasMorningWake = lastNightEnd >= day.start || confirmedMorningDate === day.date;
+    const kind = getSleepKind(sleep, { day, lastNightEnd, hasMorningWake, nextStart, now });
+    const isForgotten =
+      sleep.end === null &&
+      (nextStart !== Infinity || getMinutesBetween(sleep.start, now) > MAX_OPEN_MINUTES[kind]);
+    classified.push({ ...sleep, kind, isForgotten });
+
+    if (kind !== 'night' || sleep.end === null) continue;
+    lastNightEnd = sleep.end;
+    if (sleep.isMorningWake) {
+      day = getScheduleDayAfterWake(settings, sleep.end);
+      confirmedMorningDate = day.date;
+    }
+  }
+  return classified;
+}
+
+/** Returns the kind that `sleep` gets when it is added to `otherSleeps`, which must be sorted by start. */
+export function classifySleep(
+  sleep: SleepContent,
+  otherSleeps: readonly SleepContent[],
+  settings: ScheduleSettings,
+  now: number,
+): SleepKind {
+  const contextStart = addMinutes(sleep.start, -2 * 24 * 60);
+  const earlier = otherSleeps.filter((other) => other.start >= contextStart && other.start <= sleep.start);
+  const next = otherSleeps.find((other) => other.start > sleep.start);
+  const sequence = next ? [...earlier, sleep, next] : [...earlier, sleep];
+  return classifySleeps(sequence, settings, now)[earlier.length]?.kind ?? sleep.kind;
+}

@@ -1,0 +1,55 @@
+import type { SleepContent, SleepEvent } from './event';
+import { MAX_MERGED_NOTE_LENGTH } from './eventSchema';
+import { pickSleepContent, type CombinedSleep } from './sleep';
+import { getMinutesBetween, getOverlapMinutes } from '../time/duration';
+
+/** An open sleep duplicates another only when their starts are at most this far apart. */
+const DUPLICATE_START_MINUTES = 30;
+
+/** Compares at minute precision, and treats an open sleep as unbounded. */
+export function areSleepsOverlapping(first: SleepContent, second: SleepContent): boolean {
+  const toInterval = ({ start, end }: SleepContent) => ({ start, end: end ?? Infinity });
+  return getOverlapMinutes(toInterval(first), toInterval(second)) > 0;
+}
+
+function mergeNotes(first: string | null, second: string | null): string | null {
+  if (first === null || second === null) return first ?? second;
+  return first.includes(second) ? first : `${first}\n${second}`.slice(0, MAX_MERGED_NOTE_LENGTH);
+}
+
+/** Returns the union of two sleeps with both notes. The result is open only when both are open. */
+export function mergeSleepContents(first: SleepContent, second: SleepContent): SleepContent {
+  const lastEnded = (second.end ?? 0) > (first.end ?? 0) ? second : first;
+  const kindSource = second.isKindOverridden && !first.isKindOverridden ? second : first;
+  return {
+    ...pickSleepContent(lastEnded),
+    start: Math.min(first.start, second.start),
+    kind: kindSource.kind,
+    isKindOverridden: kindSource.isKindOverridden,
+    note: mergeNotes(first.note, second.note),
+  };
+}
+
+function isSameSleep(earlier: SleepContent, later: SleepContent): boolean {
+  if (!areSleepsOverlapping(earlier, later)) return false;
+  const areBothFinished = earlier.end !== null && later.end !== null;
+  return areBothFinished || getMinutesBetween(earlier.start, later.start) <= DUPLICATE_START_MINUTES;
+}
+
+/** Combines the events that describe one sleep. `events` must be sorted by start and have no tombstones. */
+export function combineSleeps(events: readonly SleepEvent[]): CombinedSleep[] {
+  const sleeps: CombinedSleep[] = [];
+  for (const event of events) {
+    const previous = sleeps.at(-1);
+    if (previous && isSameSleep(previous, event)) {
+      sleeps[sleeps.length - 1] = {
+        ...mergeSleepContents(previous, event),
+        id: event.id < previous.id ? event.id : previous.id,
+        sourceEvents: [...previous.sourceEvents, event],
+      };
+    } else {
+      sleeps.push({ ...pickSleepContent(event), id: event.id, sourceEvents: [event] });
+    }
+  }
+  return sleeps;
+}

@@ -1,0 +1,74 @@
+import { readDayLog } from './dayLog';
+import type { DayPlan, Projection } from './plan';
+import { createPlanContext, type PlanContext, type PlanInput } from './planContext';
+import { planExtraNap, projectDay, type ProjectionContext } from './projection';
+import { getScheduleDay, type ScheduleDay } from './scheduleDay';
+import { isUnloggedSleepLikely } from './sleepBlocks';
+import { createAgeBasedModel } from './sleepModel';
+import { getScheduleRule } from '../age/ageRule';
+import { addDays, type CalendarDate } from '../time/calendar';
+import { getMinutesBetween } from '../time/duration';
+
+const LONG_OVERDUE_MINUTES = 60;
+const NEXT_DAY_PREVIEW_MINUTES = 120;
+const MORNING_QUESTION_MINUTES = 180;
+
+export function createProjectionContext({ settings }: PlanInput, day: ScheduleDay): ProjectionContext {
+  const rule = getScheduleRule(settings, day.date);
+  return { day, rule, model: createAgeBasedModel(rule) };
+}
+
+/** Late at night with no recent log, the plan that matters is tomorrow's. */
+function getPlannedDay({ settings, day, state, now }: PlanContext): ScheduleDay {
+  const isDayOver = getMinutesBetween(day.bedWindowEnd, now) >= NEXT_DAY_PREVIEW_MINUTES;
+  return state.type === 'unknown' && isDayOver ? getScheduleDay(settings, addDays(day.date, 1)) : day;
+}
+
+function findUnconfirmedMorningWake({ settings, day, rule, blocks, now }: PlanContext): number | null {
+  const block = blocks.at(-1);
+  if (block?.kind !== 'night' || block.end === null || block.isMorningWake) return null;
+  const morningDay = block.end < day.start ? day : getScheduleDay(settings, addDays(day.date, 1));
+  const isNearWakeTime = Math.abs(getMinutesBetween(now, morningDay.wakeTime)) <= MORNING_QUESTION_MINUTES;
+  const isLongWaking = getMinutesBetween(block.end, now) >= rule.wakeWindowMin;
+  const isLogCurrent = !isUnloggedSleepLikely({ start: block.end, end: now }, rule);
+  return isNearWakeTime && isLongWaking && isLogCurrent ? block.end : null;
+}
+
+/** Returns the current day: what was logged, and the naps and bedtime that follow from it. */
+export function buildDayPlan(input: PlanInput): DayPlan {
+  const planContext = createPlanContext(input);
+  const context = { ...planContext, ...createProjectionContext(input, getPlannedDay(planContext)) };
+  const { day, rule, state, now } = context;
+  const { lastWake, ...log } = readDayLog(context);
+
+  const isDaytime = (state.type === 'awake' || state.type === 'napping') && log.loggedBedtime === null;
+  const isNight = state.type === 'nightSleep' || state.type === 'nightWaking';
+  const earliestStart = isDaytime ? now : lastWake.time;
+  const projection = projectDay(context, lastWake, { earliestStart });
+  const naps = log.loggedBedtime === null ? projection.naps : [];
+  const [nextNap] = naps;
+  const extraNap = isDaytime && !nextNap ? planExtraNap(context, lastWake, projection.bedtime, now) : null;
+  const isLongOverdue = isDaytime && nextNap && getMinutesBetween(nextNap.dueAt, now) >= LONG_OVERDUE_MINUTES;
+
+  return {
+    type: 'plan',
+    day,
+    rule,
+    state,
+    ...log,
+    ...projection,
+    naps,
+    extraNap,
+    nextSleep: isNight ? null : (nextNap ?? extraNap ?? projection.bedtime),
+    bedtimeIfSkipped: isLongOverdue
+      ? projectDay(context, lastWake, { earliestStart, skippedNapCount: 1 }).bedtime.start
+      : null,
+    unconfirmedMorningWake: findUnconfirmedMorningWake(planContext),
+  };
+}
+
+/** Plans all of `date` from `morningWake`, as if every nap went to plan. */
+export function projectDate(input: PlanInput, date: CalendarDate, morningWake: number): Projection {
+  const context = createProjectionContext(input, getScheduleDay(input.settings, date));
+  return projectDay(context, { time: morningWake, napIndex: 0, previousNapMinutes: null });
+}

@@ -1,0 +1,1 @@
+export { createBaby } from './createBaby';

@@ -1,0 +1,20 @@
+import type { Unsubscribe } from '../subscription';
+
+export interface DeviceLocale {
+  /** BCP 47 tags in the user's order of preference. */
+  languageTags: string[];
+  timeZone: string;
+  uses24HourClock: boolean;
+  usesOunces: boolean;
+}
+
+export interface DeviceService {
+  getLocale(): DeviceLocale;
+  createId(): string;
+  playHaptic(): void;
+  /** Opens the system share sheet. */
+  shareText(text: string): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+  subscribeToAppState(listener: (isForeground: boolean) => void): Unsubscribe;
+}

@@ -1,0 +1,67 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { isEqual } from 'es-toolkit/predicate';
+
+import type { Baby, BabyProfile, Membership } from '../../domain/baby/baby';
+
+interface BabiesState {
+  /** The babies in the server's last membership snapshot; null until one has arrived. */
+  memberBabyIds: string[] | null;
+  babiesById: Record<string, Baby>;
+  membersByBabyId: Record<string, Membership[]>;
+  activeBabyId: string | null;
+  /** Names of babies that the user lost access to and has not yet been told about. */
+  revokedBabyNames: string[];
+}
+
+const initialState: BabiesState = {
+  memberBabyIds: null,
+  babiesById: {},
+  membersByBabyId: {},
+  activeBabyId: null,
+  revokedBabyNames: [],
+};
+
+export const babiesSlice = createSlice({
+  name: 'babies',
+  initialState,
+  reducers: {
+    receiveMemberBabyIds(state, { payload: babyIds }: PayloadAction<string[]>) {
+      if (!isEqual(state.memberBabyIds, babyIds)) state.memberBabyIds = babyIds;
+    },
+    receiveBaby(state, { payload: baby }: PayloadAction<Baby>) {
+      if (!isEqual(state.babiesById[baby.id], baby)) state.babiesById[baby.id] = baby;
+    },
+    applyBabyChanges(state, { payload }: PayloadAction<{ babyId: string; changes: Partial<BabyProfile> }>) {
+      const baby = state.babiesById[payload.babyId];
+      if (baby) Object.assign(baby, payload.changes);
+    },
+    receiveMembers(state, { payload }: PayloadAction<{ babyId: string; members: Membership[] }>) {
+      const { babyId, members } = payload;
+      if (!isEqual(state.membersByBabyId[babyId], members)) state.membersByBabyId[babyId] = members;
+    },
+    /** Wipes a baby from this device. Every slice that holds data per baby handles this action. */
+    removeBaby(state, { payload }: PayloadAction<{ babyId: string; isRevoked: boolean }>) {
+      const baby = state.babiesById[payload.babyId];
+      if (baby && payload.isRevoked) state.revokedBabyNames.push(baby.name);
+      delete state.babiesById[payload.babyId];
+      delete state.membersByBabyId[payload.babyId];
+      state.memberBabyIds &&= state.memberBabyIds.filter((babyId) => babyId !== payload.babyId);
+    },
+    clearRevokedBabyNames(state) {
+      state.revokedBabyNames = [];
+    },
+    setActiveBaby(state, { payload: babyId }: PayloadAction<string>) {
+      state.activeBabyId = babyId;
+    },
+  },
+});
+
+export const {
+  receiveMemberBabyIds,
+  receiveBaby,
+  applyBabyChanges,
+  receiveMembers,
+  removeBaby,
+  clearRevokedBabyNames,
+  setActiveBaby,
+} = babiesSlice.actions;

@@ -1,0 +1,43 @@
+import { openSession, type Session } from './openSession';
+import { readStoredUser, removeUserData, writeStoredUser } from './sessionStorage';
+import type { SessionUser } from '../../domain/account/user';
+import type { Services } from '../../services/services';
+import { selectOutboxEntries } from '../events/eventSelectors';
+import { selectHasStorageFailure } from '../runtime/runtimeSlice';
+
+/**
+ * Reports a new session whenever the signed-in user changes, and returns a function that ends the last one.
+ * The first session opens from the stored user, because Auth can take a minute on a dead connection.
+ */
+export function startSessions(services: Services, listener: (session: Session) => void): () => Promise<void> {
+  const { auth, storage } = services;
+  let session: Session | undefined;
+
+  async function endSession({ user, store, close }: Session) {
+    await close();
+    if (!user) return;
+    // Unsent events stay under this user's key, and are sent when the same user signs in again.
+    const state = store.getState();
+    const shouldKeepOutbox = selectOutboxEntries(state).length > 0 || selectHasStorageFailure(state);
+    await removeUserData(storage, user.id, { shouldKeepOutbox });
+  }
+
+  async function switchUser(user: SessionUser | null) {
+    if (session && session.user?.id === user?.id) return;
+    // A storage failure must not block signing in or out.
+    await Promise.allSettled([session && endSession(session), writeStoredUser(storage, user)]);
+    session = await openSession(services, user);
+    listener(session);
+  }
+
+  let transitions = readStoredUser(storage).then((user) => (user ? switchUser(user) : undefined));
+  const unsubscribe = auth.subscribeToUser((user) => {
+    transitions = transitions.then(() => switchUser(user));
+  });
+
+  return async () => {
+    unsubscribe();
+    await transitions;
+    await session?.close();
+  };
+}

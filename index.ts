@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import { App } from './src/App';
+import { platformInputs } from './src/components/inputs/platformInputs';
+import { createNativeFirebaseClient, createNativeServices } from './src/services/createNativeServices';
+import { parseFirebaseOptions } from './src/services/firebase/firebaseOptions';
+
+// Expo inlines only literal `process.env.EXPO_PUBLIC_…` expressions.
+const firebaseOptions = parseFirebaseOptions({
+  EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
+});
+const services = createNativeServices(createNativeFirebaseClient(firebaseOptions));
+
+void preventAutoHideAsync();
+registerRootComponent(() => createElement(App, { services, inputs: platformInputs }));

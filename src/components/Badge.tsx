@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import type { Tone } from '../theme/colors';
+import { useTheme } from '../theme/theme';
+import { radii, spacing } from '../theme/tokens';
+
+interface BadgeProps {
+  label: string;
+  tone: Tone;
+  icon?: IconName;
+  isFilled?: boolean;
+}
+
+export function Badge({ label, tone, icon, isFilled }: BadgeProps) {
+  const { colors, tints } = useTheme();
+  const color = isFilled ? 'onPrimary' : tone;
+  return (
+    <Row gap="xs" style={[styles.badge, { backgroundColor: isFilled ? colors[tone] : tints[tone] }]}>
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minHeight: 28,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.button,
+  },
+});

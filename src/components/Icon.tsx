@@ -1,0 +1,17 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
+import type { ColorName } from '../theme/colors';
+import { useTheme } from '../theme/theme';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+export function Icon({ name, size = 22, color = 'text' }: IconProps) {
+  const { colors } = useTheme();
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+
+import type { ItemTextProps } from './ItemText';
+import { ListRow } from './ListRow';
+import { useTheme } from '../theme/theme';
+
+interface SwitchRowProps extends ItemTextProps {
+  leading?: ReactNode;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProps) {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      {...row}
+      trailing={
+        <Switch
+          aria-label={row.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          thumbColor={colors.onSky}
+          trackColor={{ false: colors.borderStrong, true: colors.primary }}
+        />
+      }
+    />
+  );
+}

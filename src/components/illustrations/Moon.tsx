@@ -1,0 +1,20 @@
+import Svg, { Circle, G, Path } from 'react-native-svg';
+
+import { MOON_PATH } from './shapes';
+import { useTheme } from '../../theme/theme';
+
+/** With `hasHalo` the crescent takes the middle 40% of `size`. */
+export function Moon({ size, hasHalo }: { size: number; hasHalo?: boolean }) {
+  const { colors } = useTheme();
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox={hasHalo ? '-75 -75 250 250' : '0 0 100 100'}>
+      {hasHalo && (
+        <G fill={colors.onSky} fillOpacity={0.055}>
+          <Circle cx={50} cy={50} r={125} />
+          <Circle cx={50} cy={50} r={88} />
+        </G>
+      )}
+      <Path d={MOON_PATH} fill={colors.accent} />
+    </Svg>
+  );
+}

@@ -1,0 +1,72 @@
+import { use, useState, type ReactNode, type RefCallback } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { useNativeInputs, type FocusTarget } from './nativeInputs';
+import { useTheme } from '../../theme/theme';
+import { fontFamilies, sizes, spacing } from '../../theme/tokens';
+import { IsInSheetContext } from '../overlays/Sheet';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  /** Uses `label` as the placeholder, for a field whose purpose is obvious. */
+  isLabelHidden?: boolean;
+  trailing?: ReactNode;
+  ref?: RefCallback<FocusTarget>;
+}
+
+export function TextField({
+  label,
+  icon,
+  hint,
+  error,
+  isLabelHidden,
+  trailing,
+  onBlur,
+  ...props
+}: TextFieldProps) {
+  const { colors, scheme } = useTheme();
+  const { SheetTextInput } = useNativeInputs();
+  const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <FieldFrame
+      label={isLabelHidden ? undefined : label}
+      icon={icon}
+      hint={hint}
+      error={error}
+      isActive={isFocused}
+    >
+      <Input
+        aria-label={label}
+        placeholder={isLabelHidden ? label : undefined}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.primary}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={2}
+        style={[styles.input, { color: colors.text }]}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...props}
+      />
+      {trailing}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md + spacing.xxs,
+    fontFamily: fontFamilies.regular,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,28 @@
+import type { ComponentType, Ref } from 'react';
+import type { TextInputProps } from 'react-native';
+
+import { createRequiredContext } from '../../hooks/createRequiredContext';
+
+/** Values are `YYYY-MM-DD` in date mode and `HH:mm` in time mode, so no time zone is involved. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  label: string;
+  value: string;
+  min?: string;
+  max?: string;
+  onChange: (value: string) => void;
+  onClose: () => void;
+}
+
+export interface FocusTarget {
+  focus(): void;
+}
+
+/** The two inputs that need native code. An entry point passes them to `<App>`. */
+export interface NativeInputs {
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<never> }>;
+}
+
+export const [NativeInputsContext, useNativeInputs] =
+  createRequiredContext<NativeInputs>('NativeInputsContext');

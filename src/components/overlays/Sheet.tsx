@@ -1,0 +1,106 @@
+import { BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { createContext, useCallback, useEffect, useRef, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MOTION_DURATION_MS, spacing } from '../../theme/tokens';
+import { IconButton } from '../IconButton';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+import { useSheetRegistry } from './SheetProvider';
+
+export const IsInSheetContext = createContext(false);
+
+const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+
+interface SheetProps {
+  title: string;
+  /** Called for the close button, the backdrop, a swipe and Android's back button. It should unmount the sheet. */
+  onRequestClose: () => void;
+  /** Pass false while `onRequestClose` may keep the sheet open, as for a form with unsaved changes. */
+  canSwipeToClose?: boolean;
+}
+
+/** A bottom sheet that is open for as long as it is mounted. */
+export function Sheet({
+  title,
+  onRequestClose,
+  canSwipeToClose = true,
+  children,
+}: PropsWithChildren<SheetProps>) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const registerSheet = useSheetRegistry();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  // The library reports the end of its closing animation after this component has unmounted.
+  const closeHandlerRef = useRef<(() => void) | null>(null);
+  useEffect(() => {
+    closeHandlerRef.current = onRequestClose;
+    return () => {
+      closeHandlerRef.current = null;
+    };
+  }, [onRequestClose]);
+  const requestClose = useCallback(() => closeHandlerRef.current?.(), []);
+
+  useEffect(() => {
+    modalRef.current?.present();
+    const unregisterSheet = registerSheet();
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => {
+      Keyboard.dismiss();
+      unregisterSheet();
+      backSubscription.remove();
+    };
+  }, [registerSheet, requestClose]);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,
+    [requestClose],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + spacing.sm}
+      enablePanDownToClose={canSwipeToClose}
+      keyboardBlurBehavior="restore"
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={requestClose}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={requestClose}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          <Row gap="md" justify="space-between">
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
+          </Row>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});

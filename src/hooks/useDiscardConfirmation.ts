@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirmation } from '../components/overlays/DialogProvider';
+
+/** Returns a function that asks whether to discard a changed form, and resolves to the answer. */
+export function useDiscardConfirmation(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  return () =>
+    requestConfirmation({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    });
+}

@@ -1,0 +1,69 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { BabyProfileFields } from './BabyProfileFields';
+import { Button } from '../../components/Button';
+import { ErrorMessage } from '../../components/ErrorMessage';
+import { PickerField } from '../../components/inputs/PickerField';
+import { ListGroup } from '../../components/ListGroup';
+import { SwitchRow } from '../../components/SwitchRow';
+import { DEFAULT_DAY_SETTINGS } from '../../domain/baby/baby';
+import { createBabyInputSchema, type BabyInput } from '../../domain/baby/babySchema';
+import { suggestBedWindow, type BedWindow } from '../../domain/baby/bedWindow';
+import { getCalendarDate } from '../../domain/time/zonedTime';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRequest } from '../../hooks/useRequest';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { createBaby } from '../../store/babies/babyThunks';
+import { selectDeviceLocale, selectNow } from '../../store/runtime/runtimeSlice';
+
+export function NewBabyForm({ onCreated }: { onCreated?: () => void }) {
+  const { t } = useTranslation();
+  const { formatClockTime } = useFormatters();
+  const dispatch = useAppDispatch();
+  const now = useAppSelector(selectNow);
+  const { timeZone } = useAppSelector(selectDeviceLocale);
+  const { runRequest, isPending, errorMessage } = useRequest();
+  const [isSuggestionAccepted, setIsSuggestionAccepted] = useState(true);
+  const { control, handleSubmit } = useForm<BabyInput>({
+    resolver: standardSchemaResolver(createBabyInputSchema(now)),
+    defaultValues: { name: '', birthDate: '', dueDate: null, timeZone, ...DEFAULT_DAY_SETTINGS },
+  });
+  const { field: wakeTime } = useController({ control, name: 'wakeTime' });
+  const suggestedBedWindow = suggestBedWindow(wakeTime.value);
+  const formatBedWindow = ({ bedWindowStart, bedWindowEnd }: BedWindow) =>
+    `${formatClockTime(bedWindowStart)}–${formatClockTime(bedWindowEnd)}`;
+
+  const submitForm = handleSubmit(async (values) => {
+    const input = isSuggestionAccepted ? { ...values, ...suggestedBedWindow } : values;
+    if (await runRequest((requestId) => dispatch(createBaby(input, requestId)))) onCreated?.();
+  });
+
+  return (
+    <>
+      <BabyProfileFields control={control} today={getCalendarDate(now, timeZone)} />
+      <PickerField
+        mode="time"
+        label={t('babySetup.wakeTime')}
+        icon="white-balance-sunny"
+        value={wakeTime.value}
+        initialValue={DEFAULT_DAY_SETTINGS.wakeTime}
+        onChange={wakeTime.onChange}
+      />
+      {suggestedBedWindow && (
+        <ListGroup>
+          <SwitchRow
+            title={t('babySetup.shiftBedtime.title', { range: formatBedWindow(suggestedBedWindow) })}
+            subtitle={t('babySetup.shiftBedtime.message', { range: formatBedWindow(DEFAULT_DAY_SETTINGS) })}
+            value={isSuggestionAccepted}
+            onChange={setIsSuggestionAccepted}
+          />
+        </ListGroup>
+      )}
+      <ErrorMessage message={errorMessage} />
+      <Button label={t('babySetup.submit')} isLoading={isPending} onPress={submitForm} />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { useConfirmation } from '../../components/overlays/DialogProvider';
+import type { BabyEvent } from '../../domain/events/event';
+import type { EventChange } from '../../domain/events/revision';
+import { useBaby } from '../../hooks/useBaby';
+import { useLogFeedback } from '../../hooks/useLogFeedback';
+import { useAppDispatch } from '../../hooks/useStore';
+import { applyEventChanges } from '../../store/events/eventThunks';
+
+export function DeleteEventButton({
+  events,
+  onDeleted,
+}: {
+  events: readonly BabyEvent[];
+  onDeleted: () => void;
+}) {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const { confirmChange } = useLogFeedback();
+  const dispatch = useAppDispatch();
+  const baby = useBaby();
+
+  async function deleteEvents() {
+    const isConfirmed = await requestConfirmation({
+      title: t('log.delete.title'),
+      message: t('log.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const changes = events.map((previous): EventChange => ({ operation: 'delete', previous }));
+    confirmChange(t('log.delete.done'), dispatch(applyEventChanges(baby.id, changes)));
+    onDeleted();
+  }
+
+  return (
+    <Button
+      label={t('log.delete.action')}
+      variant="destructiveText"
+      icon="trash-can-outline"
+      onPress={deleteEvents}
+    />
+  );
+}

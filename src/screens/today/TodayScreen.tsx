@@ -1,0 +1,31 @@
+import { ActionBar } from './ActionBar';
+import { Screen } from '../../components/screen/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { useBabySelector } from '../../hooks/useBaby';
+import { selectIsLogLoaded } from '../../store/events/eventSelectors';
+import { selectIsOnline } from '../../store/runtime/runtimeSlice';
+import { SleepAmountCard } from '../sleepAmount/SleepAmountCard';
+import { ScheduleHero } from './hero/ScheduleHero';
+import { TodayNotice } from './notices/TodayNotice';
+import { TodayTimeline } from './timeline/TodayTimeline';
+import { TodayHeader } from './TodayHeader';
+
+export function TodayScreen() {
+  const isLoading = useBabySelector(
+    (state, baby) => !selectIsLogLoaded(state, baby) && selectIsOnline(state),
+  );
+  return (
+    <Screen header={<TodayHeader />} footer={<ActionBar />}>
+      {isLoading ? (
+        <Skeleton heights={[276, 120, 80]} />
+      ) : (
+        <>
+          <ScheduleHero />
+          <TodayNotice />
+          <SleepAmountCard />
+          <TodayTimeline />
+        </>
+      )}
+    </Screen>
+  );
+}

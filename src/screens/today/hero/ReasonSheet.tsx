@@ -1,0 +1,63 @@
+import { Button } from '../../../components/Button';
+import { IconTile } from '../../../components/IconTile';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { Text } from '../../../components/Text';
+import type { DayPlan, PlannedSleep } from '../../../domain/schedule/plan';
+import { addMinutes } from '../../../domain/time/duration';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useTextContext } from '../textContext';
+import { explainReason } from './reasonText';
+
+function Calculation({ sleep, plan }: { sleep: PlannedSleep; plan: DayPlan }) {
+  const context = useTextContext();
+  const { t, formatTime, formatDuration } = context;
+  const { windowMinutes } = sleep.reason;
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          leading={<IconTile icon="white-balance-sunny" tone="notice" />}
+          title={t(plan.state.type === 'awake' ? 'reason.lastWake' : 'reason.expectedWake')}
+          value={formatTime(addMinutes(sleep.dueAt, -windowMinutes))}
+        />
+        <ListRow
+          leading={<IconTile icon="timer-sand" tone="diaper" />}
+          title={t('reason.wakeWindow')}
+          value={`+ ${formatDuration(windowMinutes)}`}
+        />
+        <ListRow
+          leading={<IconTile icon={sleep.kind === 'bedtime' ? 'weather-night' : 'sleep'} tone="nap" />}
+          title={t(`today.hero.label.${sleep.kind}`)}
+          trailing={<Text variant="heading">{formatTime(sleep.dueAt)}</Text>}
+        />
+      </ListGroup>
+      <Text>{explainReason(sleep, plan, context)}</Text>
+    </>
+  );
+}
+
+export function ReasonSheet({ plan, onClose }: { plan: DayPlan; onClose: () => void }) {
+  const { t, formatTime } = useTextContext();
+  const navigation = useAppNavigation();
+
+  function openAgeGuide() {
+    onClose();
+    navigation.navigate('AgeGuide');
+  }
+
+  return (
+    <Sheet title={t(plan.nextSleep ? 'reason.title' : 'reason.night.title')} onRequestClose={onClose}>
+      {plan.nextSleep ? (
+        <Calculation sleep={plan.nextSleep} plan={plan} />
+      ) : (
+        <Text>{t('reason.night.detail', { time: formatTime(plan.day.start) })}</Text>
+      )}
+      <Text variant="caption" color="textSecondary">
+        {t('reason.caveat')}
+      </Text>
+      <Button label={t('reason.openAgeGuide')} variant="secondary" onPress={openAgeGuide} />
+    </Sheet>
+  );
+}

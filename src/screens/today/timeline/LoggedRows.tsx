@@ -1,0 +1,101 @@
+import { EVENT_APPEARANCE } from '../../../components/eventAppearance';
+import { Icon } from '../../../components/Icon';
+import { TimelineRow } from '../../../components/timeline/TimelineRow';
+import { getNightBefore } from '../../../domain/amount/night';
+import type { Sleep } from '../../../domain/events/sleep';
+import { suggestLastNight } from '../../../domain/schedule/missingSleep';
+import type { DayPlan, PastNap } from '../../../domain/schedule/plan';
+import { SHORT_NAP_MINUTES } from '../../../domain/schedule/sleepModel';
+import { getMinutesBetween } from '../../../domain/time/duration';
+import { useBabySelector } from '../../../hooks/useBaby';
+import { selectSleeps } from '../../../store/events/eventSelectors';
+import { selectPlanInput } from '../../../store/schedule/scheduleSelectors';
+import { useLogSheet } from '../../log/LogSheetProvider';
+import { useTextContext, type TextContext } from '../textContext';
+
+function getNapTitle({ napIndex }: PastNap, t: TextContext['t']): string {
+  return napIndex === null ? t('today.timeline.catnap') : t('today.timeline.nap', { number: napIndex + 1 });
+}
+
+export function MorningWakeRow({ plan }: { plan: DayPlan }) {
+  const { t, formatTime, formatDuration } = useTextContext();
+  const openLogSheet = useLogSheet();
+  const input = useBabySelector(selectPlanInput);
+  const sleeps = useBabySelector(selectSleeps);
+  const { time, isLogged } = plan.morningWake;
+  const rowProps = { icon: 'white-balance-sunny', tone: 'notice', time: formatTime(time) } as const;
+
+  if (!isLogged) {
+    const addNight = () => openLogSheet({ type: 'sleep', initialTimes: suggestLastNight(input, plan) });
+    const canAddNight = time < input.now;
+    return (
+      <TimelineRow
+        {...rowProps}
+        variant="planned"
+        title={t('today.timeline.wakeUp')}
+        subtitle={t('today.timeline.usualTime')}
+        onPress={canAddNight ? addNight : undefined}
+      />
+    );
+  }
+  const night = getNightBefore(sleeps, input.settings, plan.day.date, input.now);
+  return (
+    <TimelineRow
+      {...rowProps}
+      title={t('today.timeline.wokeUp')}
+      subtitle={
+        night ? t('today.timeline.night', { duration: formatDuration(night.sleepMinutes) }) : undefined
+      }
+      onPress={() => openLogSheet({ type: 'sleep', event: sleeps.findLast((sleep) => sleep.start < time) })}
+    />
+  );
+}
+
+/** `nap` is the planner's nap that `sleep` is a part of, if any. */
+export function LoggedSleepRow({ sleep, nap }: { sleep: Sleep; nap?: PastNap }) {
+  const { t, now, formatTime, formatDuration } = useTextContext();
+  const openLogSheet = useLogSheet();
+  const duration = formatDuration(getMinutesBetween(sleep.start, sleep.end ?? now));
+  const isShortNap = nap !== undefined && getMinutesBetween(nap.start, nap.end) < SHORT_NAP_MINUTES;
+  const rowProps = {
+    ...EVENT_APPEARANCE[sleep.kind],
+    time: formatTime(sleep.start),
+    title: nap ? getNapTitle(nap, t) : t(`common.sleepKind.${sleep.kind}`),
+    onPress: () => openLogSheet({ type: 'sleep', event: sleep }),
+  };
+
+  if (sleep.end === null)
+    return (
+      <TimelineRow
+        {...rowProps}
+        variant="highlighted"
+        subtitle={t('today.state.sleepingFor', { duration })}
+      />
+    );
+  return (
+    <TimelineRow
+      {...rowProps}
+      endTime={formatTime(sleep.end)}
+      subtitle={isShortNap ? t('today.timeline.shortNap', { duration }) : duration}
+      trailing={<Icon name="check-circle" color={rowProps.tone} />}
+    />
+  );
+}
+
+export function UnloggedNapRow({ nap }: { nap: PastNap }) {
+  const { t, formatTime } = useTextContext();
+  const openLogSheet = useLogSheet();
+  return (
+    <TimelineRow
+      icon={EVENT_APPEARANCE.nap.icon}
+      tone="neutral"
+      variant="planned"
+      time={formatTime(nap.start)}
+      endTime={formatTime(nap.end)}
+      title={getNapTitle(nap, t)}
+      subtitle={t('today.timeline.notLogged')}
+      trailing={<Icon name="plus-circle-outline" color="primary" />}
+      onPress={() => openLogSheet({ type: 'sleep', initialTimes: nap })}
+    />
+  );
+}

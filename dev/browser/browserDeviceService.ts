@@ -1,0 +1,11 @@
+import { readPreviewSettings } from './previewSettings';
+import type { DeviceService } from '../../src/services/device/deviceService';
+import { expoDeviceService } from '../../src/services/device/expoDeviceService';
+
+export const browserDeviceService: DeviceService = {
+  ...expoDeviceService,
+  getLocale: () => ({ ...expoDeviceService.getLocale(), ...readPreviewSettings().locale }),
+  playHaptic: () => {},
+  shareText: (text) => navigator.clipboard.writeText(text),
+  openSystemSettings: async () => console.info('A phone opens the system settings here.'),
+};

@@ -1,0 +1,8 @@
+import { runWithEmulators } from './emulators';
+import { runCommand, runMain } from '../../scripts/processes';
+
+runMain(async () => {
+  const [command, ...args] = process.argv.slice(2);
+  if (!command) throw new Error('Usage: withEmulators.ts COMMAND [ARGUMENT...]');
+  await runWithEmulators((signal) => runCommand(command, args, { signal }));
+});

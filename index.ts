@@ -4,8 +4,10 @@ import { createElement } from 'react';
 
 import { App } from './src/App';
 import { platformInputs } from './src/components/inputs/platformInputs';
+import { createStoreBillingService } from './src/services/billing/storeBillingService';
 import { createNativeFirebaseClient, createNativeServices } from './src/services/createNativeServices';
 import { parseFirebaseOptions } from './src/services/firebase/firebaseOptions';
+import { createDevicePushService } from './src/services/push/devicePushService';
 
 // Expo inlines only literal `process.env.EXPO_PUBLIC_…` expressions.
 const firebaseOptions = parseFirebaseOptions({
@@ -13,7 +15,12 @@ const firebaseOptions = parseFirebaseOptions({
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
   EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
 });
-const services = createNativeServices(createNativeFirebaseClient(firebaseOptions));
+const client = createNativeFirebaseClient(firebaseOptions);
+const services = {
+  ...createNativeServices(client),
+  billing: createStoreBillingService(client),
+  push: createDevicePushService(client),
+};
 
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services, inputs: platformInputs }));

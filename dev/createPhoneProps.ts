@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 
 import { connectEmulators } from './connectEmulators';
 import { EMULATOR_FIREBASE_OPTIONS, LOOPBACK_HOST } from './emulatorSettings';
+import { createFakeBilling } from './FakeBilling';
+import { createFakePush } from './FakePush';
 import { platformInputs } from '../src/components/inputs/platformInputs';
 import { createNativeFirebaseClient, createNativeServices } from '../src/services/createNativeServices';
 
@@ -19,5 +21,10 @@ function getEmulatorHost(): string {
 export function createPhoneProps() {
   const client = createNativeFirebaseClient(EMULATOR_FIREBASE_OPTIONS);
   connectEmulators(client, getEmulatorHost());
-  return { services: createNativeServices(client), inputs: platformInputs };
+  const services = {
+    ...createNativeServices(client),
+    billing: createFakeBilling(client),
+    push: createFakePush(client),
+  };
+  return { services, inputs: platformInputs };
 }

@@ -1,8 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 import { TextInput } from 'react-native';
 
 import type { NativeInputs } from '../../src/components/inputs/nativeInputs';
-import { createNativeServices } from '../../src/services/createNativeServices';
+import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
 import { createFirebaseClient } from '../../src/services/firebase/firebaseClient';
 import type { Services } from '../../src/services/services';
 import { connectEmulators } from '../connectEmulators';
@@ -11,6 +12,10 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserDeviceService } from './browserDeviceService';
 import { browserNetworkService } from './browserNetworkService';
 import { readPreviewSettings } from './previewSettings';
+import { createFakeBilling } from '../FakeBilling';
+import { createFakePush } from '../FakePush';
+import { createBrowserFileService } from './browserFileService';
+import { createBrowserNotificationService } from './browserNotificationService';
 
 /** Replaces the services and inputs that need a phone. */
 export function createBrowserProps(): { services: Services; inputs: NativeInputs } {
@@ -18,10 +23,15 @@ export function createBrowserProps(): { services: Services; inputs: NativeInputs
   connectEmulators(client, location.hostname);
   return {
     services: {
-      ...createNativeServices(client),
+      ...createFirebaseServices(client),
+      billing: createFakeBilling(client),
       clock: { getNow: () => Date.now() + (readPreviewSettings().clockOffsetMs ?? 0) },
       device: browserDeviceService,
+      files: createBrowserFileService(),
       network: browserNetworkService,
+      notifications: createBrowserNotificationService(),
+      push: createFakePush(client),
+      storage: AsyncStorage,
     },
     inputs: { DateTimePicker: BrowserDateTimePicker, SheetTextInput: TextInput },
   };

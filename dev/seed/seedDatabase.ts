@@ -61,15 +61,13 @@ export async function seedBaby(
   };
   await getBabies().doc(baby.id).set(baby);
   await seedMembership(baby, owner);
-  await getEntitlements()
-    .doc(owner.id)
-    .set({
-      userId: owner.id,
-      status: 'trial',
-      plan: null,
-      trialEndsAt: baby.premiumExpiresAt,
-      expiresAt: null,
-    });
+  await getEntitlements().doc(owner.id).set({
+    userId: owner.id,
+    status: 'trial',
+    plan: null,
+    trialEndsAt: baby.premiumExpiresAt,
+    expiresAt: null,
+  });
   return baby;
 }
 

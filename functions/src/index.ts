@@ -1,1 +1,6 @@
+export * from './account';
 export * from './babies';
+export * from './billing';
+export * from './events';
+export * from './push';
+export * from './sharing';

@@ -7,6 +7,8 @@ import { RootStack } from './RootStack';
 import { navigationRef } from './routes';
 import { SheetProvider } from '../components/overlays/SheetProvider';
 import { LogSheetProvider } from '../screens/log/LogSheetProvider';
+import { NotificationRouter } from '../screens/notifications/NotificationRouter';
+import { RevokedAccessDialog } from '../screens/sharing/RevokedAccessDialog';
 import { useTheme } from '../theme/theme';
 
 export function AppNavigation() {
@@ -25,6 +27,8 @@ export function AppNavigation() {
           <RootStack />
         </LogSheetProvider>
       </SheetProvider>
+      <RevokedAccessDialog />
+      <NotificationRouter />
     </NavigationContainer>
   );
 }

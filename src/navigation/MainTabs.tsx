@@ -2,6 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
+import { InsightsScreen } from '../screens/insights/InsightsScreen';
+import { LearnScreen } from '../screens/learn/LearnScreen';
+import { MoreScreen } from '../screens/more/MoreScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -13,6 +17,10 @@ export function MainTabs() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="History" component={HistoryScreen} />
+      <Tabs.Screen name="Insights" component={InsightsScreen} />
+      <Tabs.Screen name="Learn" component={LearnScreen} />
+      <Tabs.Screen name="More" component={MoreScreen} />
     </Tabs.Navigator>
   );
 }

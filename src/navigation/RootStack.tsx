@@ -3,7 +3,22 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { MainTabs } from './MainTabs';
 import type { StackParamList } from './routes';
 import { useAppSelector } from '../hooks/useStore';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { AddBabyScreen, BabySetupScreen } from '../screens/babySetup/BabySetupScreen';
+import { AgeGuideScreen } from '../screens/growth/AgeGuideScreen';
+import { ArticleScreen } from '../screens/learn/ArticleScreen';
+import { WakeWindowCalculatorScreen } from '../screens/learn/WakeWindowCalculatorScreen';
+import { WindDownScreen } from '../screens/learn/WindDownScreen';
+import { PremiumScreen } from '../screens/premium/PremiumScreen';
+import { BabySettingsScreen } from '../screens/settings/BabySettingsScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ImportScreen } from '../screens/transfer/ImportScreen';
+import { JoinWithCodeScreen } from '../screens/sharing/JoinWithCodeScreen';
+import { SharingScreen } from '../screens/sharing/SharingScreen';
+import { SleepAmountScreen } from '../screens/sleepAmount/SleepAmountScreen';
+import { ExportScreen } from '../screens/transfer/ExportScreen';
+import { UpcomingScreen } from '../screens/upcoming/UpcomingScreen';
 import { LoadingScreen } from '../screens/welcome/LoadingScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { selectActiveBaby, selectHasNoBaby } from '../store/babies/babySelectors';
@@ -29,7 +44,30 @@ export function RootStack() {
         <>
           <Stack.Screen name="Tabs" component={MainTabs} options={{ animation: 'fade' }} />
           <Stack.Screen name="AddBaby" component={AddBabyScreen} />
+          <Stack.Screen name="Upcoming" component={UpcomingScreen} />
+          <Stack.Screen name="AgeGuide" component={AgeGuideScreen} />
+          <Stack.Screen name="SleepAmount" component={SleepAmountScreen} />
+          <Stack.Screen name="Article" component={ArticleScreen} />
+          <Stack.Screen name="WindDown" component={WindDownScreen} />
+          <Stack.Screen name="WakeWindowCalculator" component={WakeWindowCalculatorScreen} />
+          <Stack.Screen name="Sharing" component={SharingScreen} />
+          <Stack.Screen
+            name="Premium"
+            component={PremiumScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="BabySettings" component={BabySettingsScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
         </>
+      )}
+      {(stage === 'noBaby' || stage === 'ready') && (
+        <Stack.Group navigationKey={stage}>
+          <Stack.Screen name="JoinWithCode" component={JoinWithCodeScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </Stack.Group>
       )}
     </Stack.Navigator>
   );

@@ -1,9 +1,16 @@
+import type { AccountService } from './account/accountService';
 import type { AuthService } from './auth/authService';
 import type { BabyService } from './babies/babyService';
+import type { BillingService } from './billing/billingService';
 import type { DeviceService } from './device/deviceService';
+import type { EventImportService } from './eventImport/eventImportService';
 import type { EventService } from './events/eventService';
+import type { FileService } from './files/fileService';
 import type { NetworkService } from './network/networkService';
+import type { NotificationService } from './notifications/notificationService';
 import type { ProfileService } from './profile/profileService';
+import type { PushService } from './push/pushService';
+import type { SharingService } from './sharing/sharingService';
 
 export interface Clock {
   getNow(): number;
@@ -18,12 +25,19 @@ export interface KeyValueStorage {
 
 /** Every outside system that the app uses. An entry point creates them and passes them to `<App>`. */
 export interface Services {
+  account: AccountService;
   auth: AuthService;
   babies: BabyService;
+  billing: BillingService;
   clock: Clock;
   device: DeviceService;
+  eventImport: EventImportService;
   events: EventService;
+  files: FileService;
   network: NetworkService;
+  notifications: NotificationService;
   profile: ProfileService;
+  push: PushService;
+  sharing: SharingService;
   storage: KeyValueStorage;
 }

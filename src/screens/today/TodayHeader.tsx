@@ -15,6 +15,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectToday } from '../../store/babies/babySelectors';
 import { FIXED_LAYOUT_FONT_SCALE, sizes, spacing } from '../../theme/tokens';
+import { SyncChip } from '../sync/SyncChip';
 
 export function TodayHeader() {
   const { t } = useTranslation();
@@ -50,6 +51,7 @@ export function TodayHeader() {
           </Text>
         </Column>
       </Touchable>
+      <SyncChip />
       <IconButton
         icon="calendar-month-outline"
         label={t('today.openUpcoming')}

@@ -9,6 +9,8 @@ import { ScheduleHero } from './hero/ScheduleHero';
 import { TodayNotice } from './notices/TodayNotice';
 import { TodayTimeline } from './timeline/TodayTimeline';
 import { TodayHeader } from './TodayHeader';
+import { CareSummary } from '../log/CareSummary';
+import { ScheduleUpsell } from '../premium/ScheduleUpsell';
 
 export function TodayScreen() {
   const isLoading = useBabySelector(
@@ -23,7 +25,9 @@ export function TodayScreen() {
           <ScheduleHero />
           <TodayNotice />
           <SleepAmountCard />
+          <CareSummary />
           <TodayTimeline />
+          <ScheduleUpsell />
         </>
       )}
     </Screen>

@@ -1,10 +1,12 @@
 import { getSleepAmount } from '../../domain/amount/sleepAmount';
 import type { Baby } from '../../domain/baby/baby';
+import { buildAdvice } from '../../domain/schedule/advice';
 import type { DayPlan } from '../../domain/schedule/plan';
 import type { PlanInput } from '../../domain/schedule/planContext';
 import { buildSchedule } from '../../domain/schedule/schedule';
 import { selectBabyArgument } from '../babies/babySelectors';
 import { selectSleeps } from '../events/eventSelectors';
+import { selectHasFeature } from '../premium/premiumSelectors';
 import { selectNow } from '../runtime/runtimeSlice';
 import { createBabySelector } from '../selectorCreators';
 import type { RootState } from '../types';
@@ -14,7 +16,13 @@ export const selectPlanInput = createBabySelector(
   (settings, sleeps, now): PlanInput => ({ settings, sleeps, now }),
 );
 
-export const selectSchedule = createBabySelector([selectPlanInput], buildSchedule);
+const selectHasFullSchedule = (state: RootState, baby: Baby) => selectHasFeature(state, baby, 'fullSchedule');
+
+/** Returns what the user's tier shows: without Premium, advice at every age. */
+export const selectSchedule = createBabySelector(
+  [selectPlanInput, selectHasFullSchedule],
+  (input, hasFullSchedule) => (hasFullSchedule ? buildSchedule(input) : buildAdvice(input)),
+);
 
 export const selectSleepAmount = createBabySelector([selectPlanInput], getSleepAmount);
 

@@ -1,13 +1,20 @@
+import { createFakeAccountService } from './fakeAccountService';
 import type { SessionUser } from '../../../src/domain/account/user';
 import type { Baby } from '../../../src/domain/baby/baby';
 import type { BabyEvent } from '../../../src/domain/events/event';
 import type { DeviceLocale } from '../../../src/services/device/deviceService';
 import { createBaby, MEMBER, OWNER, parseTime } from '../fixtures';
 import { createFakeAuth } from './fakeAuth';
+import { createFakeBillingService } from './fakeBillingService';
+import { createFakeEventImportService } from './fakeEventImportService';
 import { createFakeEvents } from './fakeEvents';
+import { createFakeFileService } from './fakeFileService';
+import { createFakeNotificationService } from './fakeNotificationService';
 import { createFakePhone } from './fakePhone';
 import { createFakeBabies, createFakeProfile } from './fakeProfiles';
+import { createFakePushService } from './fakePushService';
 import { createFakeServer } from './fakeServer';
+import { createFakeSharingService } from './fakeSharingService';
 
 export interface Scenario {
   now?: string;
@@ -18,6 +25,13 @@ export interface Scenario {
   members?: SessionUser[];
   events?: BabyEvent[];
   locale?: Partial<DeviceLocale>;
+}
+
+export interface FakeContext {
+  server: ReturnType<typeof createFakeServer>;
+  auth: ReturnType<typeof createFakeAuth>;
+  clock: { getNow(): number };
+  getUserId(): string;
 }
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -47,6 +61,7 @@ export function createFakeServices({
   const auth = createFakeAuth(user);
   const phone = createFakePhone(parseTime(now), locale);
   const getUserId = () => auth.getUser()?.id ?? '';
+  const context = { server, auth, clock: phone.clock, getUserId };
 
   return {
     ...phone,
@@ -55,5 +70,12 @@ export function createFakeServices({
     babies: createFakeBabies(server, getUserId),
     events: createFakeEvents(server),
     profile: createFakeProfile(server),
+    files: createFakeFileService(context),
+    notifications: createFakeNotificationService(context),
+    push: createFakePushService(context),
+    billing: createFakeBillingService(context),
+    eventImport: createFakeEventImportService(context),
+    account: createFakeAccountService(context),
+    sharing: createFakeSharingService(context),
   };
 }

@@ -4,17 +4,27 @@ import type { Notice } from './notice';
 import { timeZoneNotice } from './timeZoneNotice';
 import { useBaby, useBabySelector } from '../../../hooks/useBaby';
 import { feedingGuidanceNotice } from '../../advice/feedingGuidanceNotice';
+import { growthNotices } from '../../growth/growthNotices';
+import { articleNotices } from '../../learn/articleNotices';
+import { reminderNotices } from '../../notifications/reminderNotices';
+import { personalizationNotices } from '../../personalization/personalizationNotices';
+import { syncNotices } from '../../sync/syncNotices';
 
 /** Most urgent first. */
 const NOTICES: Notice[] = [
   feedingGuidanceNotice,
+  ...syncNotices,
   forgottenTimerNotice,
   morningWakeNotice,
   longNapNotice,
   overdueNapNotice,
   timeZoneNotice,
+  ...growthNotices,
   unloggedSleepNotice,
   lastWakeNotice,
+  ...personalizationNotices,
+  ...reminderNotices,
+  ...articleNotices,
 ];
 
 export function TodayNotice() {

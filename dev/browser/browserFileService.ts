@@ -1,0 +1,5 @@
+import type { FileService } from '../../src/services/files/fileService';
+
+export function createBrowserFileService(): FileService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NotificationService } from '../../src/services/notifications/notificationService';
+
+export function createBrowserNotificationService(): NotificationService {
+  return {};
+}

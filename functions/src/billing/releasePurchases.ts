@@ -1,0 +1,1 @@
+export async function releasePurchases(_userId: string): Promise<void> {}

@@ -1,0 +1,3 @@
+export function NapCountSetting() {
+  return null;
+}

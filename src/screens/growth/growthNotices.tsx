@@ -1,0 +1,3 @@
+import type { Notice } from '../today/notices/notice';
+
+export const growthNotices: Notice[] = [];

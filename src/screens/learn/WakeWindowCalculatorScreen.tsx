@@ -1,0 +1,3 @@
+export function WakeWindowCalculatorScreen() {
+  return null;
+}

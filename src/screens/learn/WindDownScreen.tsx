@@ -1,0 +1,3 @@
+export function WindDownScreen() {
+  return null;
+}

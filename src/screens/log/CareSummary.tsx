@@ -1,0 +1,3 @@
+export function CareSummary() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScheduleModeSetting() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BillingWarning() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { FileService } from './fileService';
+
+export function createExpoFileService(): FileService {
+  return {};
+}

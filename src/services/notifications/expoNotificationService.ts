@@ -1,0 +1,5 @@
+import type { NotificationService } from './notificationService';
+
+export function createExpoNotificationService(): NotificationService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AppThunk } from '../types';
+
+export function unregisterDevice(): AppThunk<Promise<void>> {
+  return async () => {};
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const windDownSlice = createSlice({ name: 'windDown', initialState: {}, reducers: {} });

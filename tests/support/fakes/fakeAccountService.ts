@@ -1,0 +1,5 @@
+import type { FakeContext } from './fakeServices';
+
+export function createFakeAccountService(_context: FakeContext) {
+  return {};
+}

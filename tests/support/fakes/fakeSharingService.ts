@@ -1,0 +1,5 @@
+import type { FakeContext } from './fakeServices';
+
+export function createFakeSharingService(_context: FakeContext) {
+  return {};
+}

@@ -1,28 +1,20 @@
+import { findLogGaps, type LogGap } from './logGaps';
 import { getSleepTotals, type SleepTotals } from './sleepTotals';
-import { getScheduleRule, type AgeRule } from '../age/ageRule';
-import type { ClassifiedSleep } from '../events/sleep';
-import type { PlanInput } from '../schedule/planContext';
-import { getScheduleDayAt } from '../schedule/scheduleDay';
-import { isUnloggedSleepLikely } from '../schedule/sleepBlocks';
+import { sliceSleeps } from './sliceSleeps';
+import type { AgeRule } from '../age/ageRule';
+import { createPlanContext, type PlanInput } from '../schedule/planContext';
 import { DAY_MS, type Interval } from '../time/duration';
 
 /** `incomplete` replaces `under` when the log may be missing sleep. */
 export type AmountStatus = 'incomplete' | 'under' | 'onTarget' | 'over';
 
 export interface SleepAmount extends SleepTotals {
+  interval: Interval;
   rule: AgeRule;
   status: AmountStatus;
   isDaySleepHigh: boolean;
-}
-
-function isLogComplete(sleeps: readonly ClassifiedSleep[], interval: Interval, rule: AgeRule): boolean {
-  const firstIndex = sleeps.findLastIndex((sleep) => sleep.start <= interval.start);
-  if (firstIndex === -1) return false;
-  const covering = sleeps.slice(firstIndex);
-  return covering.every((sleep, index) => {
-    const gap = { start: sleep.end ?? interval.end, end: covering[index + 1]?.start ?? interval.end };
-    return !sleep.isForgotten && (sleep.isAwakeGapConfirmed || !isUnloggedSleepLikely(gap, rule));
-  });
+  gaps: LogGap[];
+  hasForgottenSleep: boolean;
 }
 
 export function compareWithTarget(totalMinutes: number, rule: AgeRule): Exclude<AmountStatus, 'incomplete'> {
@@ -30,18 +22,27 @@ export function compareWithTarget(totalMinutes: number, rule: AgeRule): Exclude<
   return totalMinutes > rule.totalSleepMaxH * 60 ? 'over' : 'onTarget';
 }
 
-/** Compares the sleep of the last 24 hours with the age rule's target. */
-export function getSleepAmount({ settings, sleeps, now }: PlanInput): SleepAmount {
-  const rule = getScheduleRule(settings, getScheduleDayAt(settings, now).date);
-  const interval = { start: now - DAY_MS, end: now };
-  const totals = getSleepTotals(sleeps, interval, now);
+/** Compares the sleep inside `interval` with the target of `rule`. */
+export function measureSleep(input: PlanInput, interval: Interval, rule: AgeRule): SleepAmount {
+  const sleeps = sliceSleeps(input.sleeps, interval);
+  const totals = getSleepTotals(sleeps, interval, input.now);
+  const gaps = findLogGaps({ ...input, sleeps }, interval, rule);
+  const hasForgottenSleep = sleeps.some(({ isForgotten, start }) => isForgotten && start < interval.end);
+  const isCovered = sleeps.some((sleep) => sleep.start <= interval.start) && totals.nightMinutes > 0;
+  const isLogComplete = isCovered && gaps.length === 0 && !hasForgottenSleep;
   const verdict = compareWithTarget(totals.totalMinutes, rule);
-  const isReliable =
-    verdict !== 'under' || (totals.nightMinutes > 0 && isLogComplete(sleeps, interval, rule));
   return {
     ...totals,
+    interval,
     rule,
-    status: isReliable ? verdict : 'incomplete',
+    status: verdict === 'under' && !isLogComplete ? 'incomplete' : verdict,
     isDaySleepHigh: totals.napMinutes > rule.daySleepMaxH * 60,
+    gaps,
+    hasForgottenSleep,
   };
+}
+
+/** Compares the sleep of the last 24 hours with the age rule's target. */
+export function getSleepAmount(input: PlanInput): SleepAmount {
+  return measureSleep(input, { start: input.now - DAY_MS, end: input.now }, createPlanContext(input).rule);
 }

@@ -1,6 +1,8 @@
 const ESM_PACKAGES =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|immer|react-redux|@hookform';
 
+const MARKDOWN_TRANSFORM = { '\\.md$': '<rootDir>/tests/support/assetPathTransformer.js' };
+
 const nodeProject = {
   testEnvironment: 'node',
   roots: [
@@ -10,7 +12,7 @@ const nodeProject = {
     '<rootDir>/scripts',
     '<rootDir>/tests',
   ],
-  transform: { '\\.[jt]s$': '@swc/jest' },
+  transform: { '\\.[jt]s$': '@swc/jest', ...MARKDOWN_TRANSFORM },
   transformIgnorePatterns: ['/node_modules/(?!(jose|uuid)/)'],
 };
 
@@ -23,6 +25,7 @@ function createNativeProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeTests.ts'],
+    transform: MARKDOWN_TRANSFORM,
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM_PACKAGES}))`,
       '/node_modules/react-native-reanimated/plugin/',

@@ -1,3 +1,5 @@
+import { Asset } from 'expo-asset';
+
 import { readPreviewSettings } from './previewSettings';
 import type { DeviceService } from '../../src/services/device/deviceService';
 import { expoDeviceService } from '../../src/services/device/expoDeviceService';
@@ -8,4 +10,5 @@ export const browserDeviceService: DeviceService = {
   playHaptic: () => {},
   shareText: (text) => navigator.clipboard.writeText(text),
   openSystemSettings: async () => console.info('A phone opens the system settings here.'),
+  readTextAsset: async (assetId) => (await fetch(Asset.fromModule(assetId).uri)).text(),
 };

@@ -16,5 +16,7 @@ export interface DeviceService {
   shareText(text: string): Promise<void>;
   openUrl(url: string): Promise<void>;
   openSystemSettings(): Promise<void>;
+  /** Reads a text file that ships with the app. `assetId` is the default export of the imported file. */
+  readTextAsset(assetId: number): Promise<string>;
   subscribeToAppState(listener: (isForeground: boolean) => void): Unsubscribe;
 }

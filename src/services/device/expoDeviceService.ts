@@ -1,4 +1,6 @@
+import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, Linking, Share } from 'react-native';
@@ -23,6 +25,12 @@ export const expoDeviceService: DeviceService = {
   },
   openUrl: (url) => Linking.openURL(url),
   openSystemSettings: () => Linking.openSettings(),
+  async readTextAsset(assetId) {
+    // A release build needs no network here: Android copies its embedded resource into the cache directory.
+    const { localUri } = await Asset.fromModule(assetId).downloadAsync();
+    if (localUri === null) throw new Error(`asset ${assetId} has no localUri after downloadAsync`);
+    return new File(localUri).text();
+  },
   subscribeToAppState(listener) {
     const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
     return () => subscription.remove();

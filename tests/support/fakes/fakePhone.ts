@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 
 import type { DeviceLocale } from '../../../src/services/device/deviceService';
 
@@ -52,6 +53,8 @@ export function createFakePhone(initialNow: number, localeFields: Partial<Device
     shareText: async (text: string): Promise<void> => void device.sharedTexts.push(text),
     openUrl: async (url: string): Promise<void> => void device.openedUrls.push(url),
     openSystemSettings: async (): Promise<void> => void device.settingsOpenCount++,
+    // Under Jest an imported asset is its file path.
+    readTextAsset: async (assetId: number): Promise<string> => readFileSync(assetId, 'utf8'),
     subscribeToAppState: foreground.subscribeToChanges,
     setIsForeground: foreground.setValue,
   };

@@ -1,0 +1,4 @@
+declare module '*.md' {
+  const assetId: number;
+  export default assetId;
+}

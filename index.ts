@@ -8,6 +8,7 @@ import { createStoreBillingService } from './src/services/billing/storeBillingSe
 import { createNativeFirebaseClient, createNativeServices } from './src/services/createNativeServices';
 import { parseFirebaseOptions } from './src/services/firebase/firebaseOptions';
 import { createDevicePushService } from './src/services/push/devicePushService';
+import { handleHeadlessPush } from './src/store/notifications/handleHeadlessPush';
 
 // Expo inlines only literal `process.env.EXPO_PUBLIC_…` expressions.
 const firebaseOptions = parseFirebaseOptions({
@@ -21,6 +22,9 @@ const services = {
   billing: createStoreBillingService(client),
   push: createDevicePushService(client),
 };
+
+// A push can launch the app in the background without rendering it.
+services.push.onMessage(() => handleHeadlessPush(services));
 
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services, inputs: platformInputs }));

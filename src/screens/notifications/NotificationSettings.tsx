@@ -1,3 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { PermissionCard } from './PermissionCard';
+import { ReminderLeadRow } from './ReminderLeadRow';
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectUserSettings } from '../../store/account/accountSelectors';
+import { updateUserSettings } from '../../store/account/accountSlice';
+import { selectPermissionIssue } from '../../store/notifications/permissions';
+
 export function NotificationSettings() {
-  return null;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(selectUserSettings);
+  const permissionIssue = useAppSelector(selectPermissionIssue);
+  const isCompactLayout = useIsCompactLayout();
+
+  return (
+    <>
+      <SectionHeader title={t('notifications.settings.title')} />
+      {permissionIssue && <PermissionCard issue={permissionIssue} />}
+      <ListGroup>
+        <SwitchRow
+          leading={!isCompactLayout && <IconTile icon="bell-outline" tone="nap" />}
+          title={t('notifications.channel.reminders')}
+          subtitle={t('notifications.settings.reminders')}
+          value={settings.remindersEnabled}
+          onChange={(remindersEnabled) => dispatch(updateUserSettings({ remindersEnabled }))}
+        />
+        {settings.remindersEnabled && (
+          <ReminderLeadRow
+            minutes={settings.reminderLeadMin}
+            onChange={(reminderLeadMin) => dispatch(updateUserSettings({ reminderLeadMin }))}
+          />
+        )}
+        <SwitchRow
+          leading={!isCompactLayout && <IconTile icon="account-heart-outline" tone="diaper" />}
+          title={t('notifications.channel.caregivers')}
+          subtitle={t('notifications.settings.caregivers')}
+          value={settings.pushEnabled}
+          onChange={(pushEnabled) => dispatch(updateUserSettings({ pushEnabled }))}
+        />
+      </ListGroup>
+    </>
+  );
 }

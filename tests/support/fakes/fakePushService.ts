@@ -1,5 +1,17 @@
 import type { FakeContext } from './fakeServices';
+import { createMessageDispatcher } from '../../../src/services/push/messageDispatcher';
+import type { PushService } from '../../../src/services/push/pushService';
 
-export function createFakePushService(_context: FakeContext) {
-  return {};
+export function createFakePushService({ getUserId }: FakeContext) {
+  const { addHandler, dispatchMessage } = createMessageDispatcher();
+  let registeredUserId: string | null = null;
+  const service: PushService = {
+    async register() {
+      registeredUserId = getUserId();
+      return 'registered';
+    },
+    onMessage: addHandler,
+    unregister: async () => void (registeredUserId = null),
+  };
+  return { ...service, dispatchMessage, getRegisteredUserId: () => registeredUserId };
 }

@@ -143,9 +143,13 @@ service cloud.firestore {
             && data.syncedAt == request.time;
         }
 
-        // A merged sleep keeps the notes of all its parts, so its note limit is higher.
+        // A merged sleep lists its parts in `mergedIds` and keeps all their notes, so the note limit is higher.
         function isValidSleep(data) {
-          return hasRevisionKeys(data, ['start', 'end', 'isKindOverridden', 'isMorningWake', 'isAwakeGapConfirmed'])
+          let keys = ['start', 'end', 'isKindOverridden', 'isMorningWake', 'isAwakeGapConfirmed'];
+          let mergedIds = data.get('mergedIds', []);
+          return hasRevisionKeys(data, 'mergedIds' in data ? keys.concat(['mergedIds']) : keys)
+            && mergedIds is list
+            && mergedIds.size() <= 1000
             && isInstant(data.start)
             && (data.end == null || (isInstant(data.end) && data.end > data.start))
             && data.kind in ['nap', 'night']

@@ -1,4 +1,7 @@
+import { pick } from 'es-toolkit/object';
+
 import type { BabyEvent, EventContent, RevisionMetadata } from './event';
+import { pickSleepContent } from './sleep';
 
 type RevisionOrder = Pick<RevisionMetadata, 'deleted' | 'updatedAt' | 'revisionId'>;
 
@@ -29,13 +32,26 @@ export interface RevisionContext {
   createId: () => string;
 }
 
+/** Callers may pass a whole event or a derived sleep as content, and the rules refuse unknown fields. */
+function pickContent(content: EventContent): EventContent {
+  switch (content.type) {
+    case 'sleep':
+      return pickSleepContent(content);
+    case 'feeding':
+      return pick(content, ['type', 'time', 'kind', 'durationMin', 'amountMl', 'note']);
+    case 'diaper':
+      return pick(content, ['type', 'time', 'kind', 'note']);
+  }
+}
+
 /** `updatedAt` exceeds that of `change.previous` even when this device's clock is behind its writer's. */
 export function createRevision(change: EventChange, context: RevisionContext): BabyEvent {
   const { babyId, userId, now, createId } = context;
   const previous = change.operation === 'create' ? null : change.previous;
   const content = change.operation === 'delete' ? { ...change.previous, note: null } : change.content;
   return {
-    ...content,
+    ...pickContent(content),
+    note: content.note || null,
     id: previous?.id ?? createId(),
     babyId,
     loggedBy: previous?.loggedBy ?? userId,

@@ -11,17 +11,20 @@ import {
   serverTimestamp,
   setDoc,
   Timestamp,
+  waitForPendingWrites,
   where,
   type Firestore,
+  type Query,
   type QueryConstraint,
   type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 
-import type { EventCollection, EventService } from './eventService';
+import type { EventCollection, EventService, RevisionBatch } from './eventService';
 import type { BabyEvent } from '../../domain/events/event';
 import { getRevisionDocumentId } from '../../domain/events/revision';
 import type { FirebaseClient } from '../firebase/firebaseClient';
-import { rethrowAsAppError, toAppError } from '../firebase/firebaseErrors';
+import { toAppError } from '../firebase/firebaseErrors';
+import type { Observer, Unsubscribe } from '../subscription';
 
 function getReference(firestore: Firestore, { babyId, type }: EventCollection) {
   return collection(firestore, 'babies', babyId, type);
@@ -44,78 +47,137 @@ function toRevision(snapshot: QueryDocumentSnapshot): BabyEvent {
   return revision as BabyEvent;
 }
 
-function getCursor(snapshots: QueryDocumentSnapshot[], initialCursor: number): number {
+function getCursor(snapshots: QueryDocumentSnapshot[]): number {
   return snapshots.reduce(
     (cursor, snapshot) => Math.max(cursor, (snapshot.get('syncedAt') as Timestamp).toMillis()),
-    initialCursor,
+    0,
+  );
+}
+
+function subscribeToRevisions(revisionQuery: Query, observer: Observer<RevisionBatch>): Unsubscribe {
+  let confirmed: QueryDocumentSnapshot[] = [];
+  return onSnapshot(
+    revisionQuery,
+    { includeMetadataChanges: true },
+    (snapshot) => {
+      for (const change of snapshot.docChanges({ includeMetadataChanges: true })) {
+        // A removal is the server deleting a superseded revision, not the event.
+        if (change.type !== 'removed' && !change.doc.metadata.hasPendingWrites) confirmed.push(change.doc);
+      }
+      // A cached snapshot may lack older writes, so it must not advance the cursor.
+      if (snapshot.metadata.fromCache) return;
+      observer.onValue({ revisions: confirmed.map(toRevision), cursor: getCursor(confirmed) });
+      confirmed = [];
+    },
+    (error) => observer.onError(toAppError(error)),
   );
 }
 
 export function createFirestoreEventService({ firestore }: FirebaseClient): EventService {
-  async function fetchDocuments(events: EventCollection, ...constraints: QueryConstraint[]) {
-    const eventQuery = query(getReference(firestore, events), ...constraints);
-    return (await getDocsFromServer(eventQuery).catch(rethrowAsAppError)).docs;
+  let lastReset = Promise.resolve();
+
+  const createQuery = (events: EventCollection, ...constraints: QueryConstraint[]) =>
+    query(getReference(firestore, events), ...constraints);
+
+  async function fetchDocuments(
+    events: EventCollection,
+    ...constraints: QueryConstraint[]
+  ): Promise<QueryDocumentSnapshot[]> {
+    const precedingReset = lastReset;
+    try {
+      await precedingReset;
+      const { docs, metadata } = await getDocsFromServer(createQuery(events, ...constraints));
+      if (!metadata.hasPendingWrites) return docs;
+      // The SDK lays this device's unacknowledged writes over the result, so the query is repeated after them.
+      await waitForPendingWrites(firestore);
+    } catch (error) {
+      // `resetConnection` aborts a query in flight, which is then repeated.
+      if (lastReset === precedingReset) throw toAppError(error);
+    }
+    return fetchDocuments(events, ...constraints);
+  }
+
+  async function fetchCursor(events: EventCollection, source: BabyEvent['source']): Promise<number> {
+    return getCursor(
+      await fetchDocuments(events, where('source', '==', source), orderBy('syncedAt', 'desc'), limit(1)),
+    );
+  }
+
+  async function fetchMatching(events: EventCollection, ...constraints: QueryConstraint[]) {
+    return (await fetchDocuments(events, ...constraints)).map(toRevision);
   }
 
   return {
     async writeRevision(revision) {
-      const { reference, data } = toRevisionWrite(firestore, revision);
-      await setDoc(reference, data).catch(rethrowAsAppError);
+      try {
+        const { reference, data } = toRevisionWrite(firestore, revision);
+        await setDoc(reference, data);
+      } catch (error) {
+        throw toAppError(error);
+      }
     },
 
-    async fetchRange(events, { start, end }) {
+    fetchRevisions: (events, eventId) => fetchMatching(events, where('id', '==', eventId)),
+
+    fetchRange(events, { start, end }) {
       const field = getTimeField(events);
-      return (await fetchDocuments(events, where(field, '>=', start), where(field, '<', end))).map(
-        toRevision,
-      );
+      return fetchMatching(events, where(field, '>=', start), where(field, '<', end));
     },
 
-    async fetchPage(events, end, pageSize) {
+    fetchPage(events, end, pageSize) {
       const field = getTimeField(events);
-      const page = await fetchDocuments(
-        events,
-        where(field, '<', end),
-        orderBy(field, 'desc'),
-        limit(pageSize),
-      );
-      return page.map(toRevision);
+      return fetchMatching(events, where(field, '<', end), orderBy(field, 'desc'), limit(pageSize));
     },
 
     async fetchInitial(events, start) {
-      // The cursor is read first, so that the listener receives any write made during the range query.
-      const newest = await fetchDocuments(events, orderBy('syncedAt', 'desc'), limit(1));
+      // The cursors are read first, so that the listeners receive any write made during the range query.
+      const [cursor, importCursor] = await Promise.all([
+        fetchCursor(events, 'app'),
+        fetchCursor(events, 'import'),
+      ]);
       const [recent, open] = await Promise.all([
-        fetchDocuments(events, where(getTimeField(events), '>=', start)),
+        fetchMatching(events, where(getTimeField(events), '>=', start)),
         events.type === 'sleep'
-          ? fetchDocuments(events, where('end', '==', null), where('deleted', '==', false))
+          ? fetchMatching(events, where('deleted', '==', false), where('end', '==', null))
           : [],
       ]);
-      return { revisions: [...recent, ...open].map(toRevision), cursor: getCursor(newest, 0) };
+      return { revisions: [...recent, ...open], cursor, importCursor };
     },
 
     subscribeToChanges(events, cursor, observer) {
-      let confirmed: QueryDocumentSnapshot[] = [];
-      return onSnapshot(
-        query(getReference(firestore, events), where('syncedAt', '>', Timestamp.fromMillis(cursor))),
-        { includeMetadataChanges: true },
-        (snapshot) => {
-          for (const change of snapshot.docChanges({ includeMetadataChanges: true })) {
-            // A removal is the server deleting a superseded revision, not the event.
-            if (change.type !== 'removed' && !change.doc.metadata.hasPendingWrites)
-              confirmed.push(change.doc);
-          }
-          // A cached snapshot may lack older writes, so it must not advance the cursor.
-          if (snapshot.metadata.fromCache) return;
-          observer.onValue({ revisions: confirmed.map(toRevision), cursor: getCursor(confirmed, cursor) });
-          confirmed = [];
-        },
-        (error) => observer.onError(toAppError(error)),
+      const changeQuery = createQuery(
+        events,
+        where('source', '==', 'app'),
+        where('syncedAt', '>', Timestamp.fromMillis(cursor)),
+        orderBy('syncedAt', 'desc'),
       );
+      return subscribeToRevisions(changeQuery, observer);
     },
 
-    async resetConnection() {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
+    subscribeToImports(events, { cursor, start }, observer) {
+      const importQuery = createQuery(
+        events,
+        where('source', '==', 'import'),
+        where(getTimeField(events), '>=', start),
+        where('syncedAt', '>', Timestamp.fromMillis(cursor)),
+        orderBy(getTimeField(events)),
+        orderBy('syncedAt'),
+      );
+      return subscribeToRevisions(importQuery, observer);
+    },
+
+    // The profile has a listener already, and the SDK shares it, so this one costs no read.
+    subscribeToConnection: (userId, observer) =>
+      onSnapshot(
+        doc(firestore, 'users', userId),
+        { includeMetadataChanges: true },
+        (snapshot) => observer.onValue(!snapshot.metadata.fromCache),
+        (error) => observer.onError(toAppError(error)),
+      ),
+
+    resetConnection() {
+      lastReset = disableNetwork(firestore).then(() => enableNetwork(firestore));
+      return lastReset;
     },
   };
 }

@@ -31,11 +31,16 @@ export const selectOutboxEntries = createSelector(
   (entries) => Object.values(entries),
 );
 
-/** Returns the latest revision of `event` that this device knows, which may be `event` itself. */
-export function selectKnownRevision(state: RootState, event: BabyEvent): BabyEvent {
+/** Returns the later of the cached and the queued revision of `event`, if this device holds either. */
+export function selectLocalRevision(state: RootState, event: BabyEvent): BabyEvent | undefined {
   const cached = selectCachedCollection(state, event)?.eventsById[event.id];
   const queued = state.outbox.entriesByEventId[event.id]?.revision;
-  return selectLatestRevision([event, cached ?? event, queued ?? event]);
+  return cached && queued ? selectLatestRevision([cached, queued]) : (cached ?? queued);
+}
+
+/** Returns the latest revision of `event` that this device knows, which may be `event` itself. */
+export function selectKnownRevision(state: RootState, event: BabyEvent): BabyEvent {
+  return selectLatestRevision([event, selectLocalRevision(state, event) ?? event]);
 }
 
 /** True once the baby's recent events have been loaded from the server at least once. */

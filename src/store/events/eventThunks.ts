@@ -1,7 +1,9 @@
+import { addMergedIds, restoreLostMerge } from '../../domain/events/mergedSleep';
 import { createRevision, invertChange, type EventChange } from '../../domain/events/revision';
 import { selectUserId, setNow } from '../runtime/runtimeSlice';
 import type { AppThunk, RootState } from '../types';
-import { selectKnownRevision } from './eventSelectors';
+import { receiveRevisions, type ServerRevisions } from './eventCacheSlice';
+import { selectKnownRevision, selectLocalRevision } from './eventSelectors';
 import { enqueueRevisions } from './outboxSlice';
 
 /** Bases `change` on the latest known revision, and drops it if the event has been deleted since. */
@@ -16,12 +18,27 @@ export function applyEventChanges(babyId: string, changes: EventChange[]): AppTh
   return (dispatch, getState, { clock, device }) => {
     const state = getState();
     const context = { babyId, userId: selectUserId(state), now: clock.getNow(), createId: device.createId };
-    const applied = changes
-      .flatMap((change) => rebaseChange(state, change))
-      .map((change) => ({ change, revision: createRevision(change, context) }));
+    const rebasedChanges = changes.flatMap((change) => rebaseChange(state, change));
+    const applied = rebasedChanges.map((change) => ({
+      change,
+      revision: addMergedIds(createRevision(change, context), rebasedChanges),
+    }));
 
     dispatch(setNow(context.now));
     dispatch(enqueueRevisions(applied.map(({ revision }) => revision)));
     return applied.map(({ change, revision }) => invertChange(change, revision));
+  };
+}
+
+/** Caches server-confirmed revisions, and queues again any merge by this user that they would lose. */
+export function applyServerRevisions(batch: ServerRevisions): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const state = getState();
+    const restoredSleeps = batch.revisions.flatMap((received) => {
+      const local = selectLocalRevision(state, received);
+      return local?.updatedBy === selectUserId(state) ? (restoreLostMerge(local, received) ?? []) : [];
+    });
+    if (restoredSleeps.length > 0) dispatch(enqueueRevisions(restoredSleeps));
+    dispatch(receiveRevisions({ ...batch, now: clock.getNow() }));
   };
 }

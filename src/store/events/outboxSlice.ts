@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { receiveRevisions } from './eventCacheSlice';
 import type { BabyEvent } from '../../domain/events/event';
+import { isLaterRevision } from '../../domain/events/revision';
 import { removeBaby } from '../babies/babiesSlice';
 
 export interface OutboxEntry {
@@ -27,7 +29,11 @@ export const outboxSlice = createSlice({
   initialState,
   reducers: {
     enqueueRevisions(state, { payload: revisions }: PayloadAction<BabyEvent[]>) {
-      for (const revision of revisions) state.entriesByEventId[revision.id] = { revision, isRefused: false };
+      for (const revision of revisions) {
+        const queued = state.entriesByEventId[revision.id]?.revision;
+        if (queued && isLaterRevision(queued, revision)) continue;
+        state.entriesByEventId[revision.id] = { revision, isRefused: false };
+      }
     },
     dequeueRevision(state, { payload: revision }: PayloadAction<BabyEvent>) {
       if (findEntry(state, revision)) delete state.entriesByEventId[revision.id];
@@ -38,6 +44,13 @@ export const outboxSlice = createSlice({
     },
   },
   extraReducers(builder) {
+    // A revision that the server holds, or has superseded, needs no sending.
+    builder.addCase(receiveRevisions, (state, { payload: { revisions } }) => {
+      for (const confirmed of revisions) {
+        const queued = state.entriesByEventId[confirmed.id]?.revision;
+        if (queued && !isLaterRevision(queued, confirmed)) delete state.entriesByEventId[confirmed.id];
+      }
+    });
     builder.addCase(removeBaby, (state, { payload: { babyId } }) => {
       for (const { revision } of Object.values(state.entriesByEventId)) {
         if (revision.babyId === babyId) delete state.entriesByEventId[revision.id];

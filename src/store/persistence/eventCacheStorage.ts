@@ -1,13 +1,16 @@
 import { debounce } from 'es-toolkit/function';
 
 import type { KeyValueStorage } from '../../services/services';
+import { combineSubscriptions } from '../../services/subscription';
 import type { CachedCollection, EventCacheState } from '../events/eventCacheSlice';
+import { selectOutboxEntries } from '../events/eventSelectors';
 import { observeStore } from '../observeStore';
 import type { SessionContext } from '../types';
 import { STORAGE_VERSION } from './slicePersistence';
 import { getUserKeyPrefix } from './storageKeys';
 
-const WRITE_DELAY_MS = 100;
+/** Joins the changes of one sync into one write per row. */
+const WRITE_DELAY_MS = 250;
 
 interface StoredCollection {
   version: number;
@@ -30,12 +33,14 @@ async function readCollection(storage: KeyValueStorage, key: string): Promise<Ca
 
 export async function readEventCache(storage: KeyValueStorage, userId: string): Promise<EventCacheState> {
   const prefix = getKeyPrefix(userId);
+  const keys = (await storage.getAllKeys().catch(() => [])).filter((key) => key.startsWith(prefix));
   const cache: EventCacheState = {};
-  const keys = await storage.getAllKeys().catch(() => []);
-  for (const key of keys.filter((candidate) => candidate.startsWith(prefix))) {
-    const collection = await readCollection(storage, key);
-    if (collection) cache[key.slice(prefix.length)] = collection;
-  }
+  await Promise.all(
+    keys.map(async (key) => {
+      const collection = await readCollection(storage, key);
+      if (collection) cache[key.slice(prefix.length)] = collection;
+    }),
+  );
   return cache;
 }
 
@@ -62,11 +67,18 @@ export function startEventCacheWriter({ store, services: { storage }, userId }: 
     await Promise.allSettled(changedKeys.map((key) => writeCollection(key, cache[key])));
   }
 
-  const scheduleWrite = debounce(flushWrites, WRITE_DELAY_MS);
-  const unsubscribe = observeStore(store, (state) => state.eventCache, scheduleWrite);
-  function stopWriter() {
-    unsubscribe();
-    scheduleWrite.cancel();
+  // An acknowledged event is stored in the cache before it leaves the stored outbox, so no crash can hide it.
+  let queuedCount = 0;
+  function handleQueuedCount(count: number) {
+    if (count < queuedCount) void flushWrites();
+    queuedCount = count;
   }
+
+  const scheduleWrite = debounce(flushWrites, WRITE_DELAY_MS);
+  const stopWriter = combineSubscriptions([
+    observeStore(store, (state) => state.eventCache, scheduleWrite),
+    observeStore(store, (state) => selectOutboxEntries(state).length, handleQueuedCount),
+    scheduleWrite.cancel,
+  ]);
   return { flushWrites, stopWriter };
 }

@@ -1,5 +1,6 @@
-import type { Reducer } from '@reduxjs/toolkit';
-import { persistReducer, type PersistedState } from 'redux-persist';
+import { createAction, type Reducer } from '@reduxjs/toolkit';
+import { cloneDeep } from 'es-toolkit/object';
+import { getStoredState, persistReducer, type PersistedState } from 'redux-persist';
 
 import { DEVICE_KEY_PREFIX, getUserKeyPrefix } from './storageKeys';
 import type { KeyValueStorage } from '../../services/services';
@@ -23,6 +24,17 @@ export interface SlicePersistence {
   persistForUser<State extends object>(slice: NamedSlice<State>): Reducer<State>;
 }
 
+/** Writes the named slices again. redux-persist itself never retries a failed write. */
+export const rewriteSlices = createAction<string[]>('persistence/rewriteSlices');
+
+/** redux-persist writes a slice when the identity of one of its fields changes. */
+function createRewritableReducer<State>({ name, reducer }: NamedSlice<State>): Reducer<State> {
+  return (state, action) => {
+    const shouldRewrite = rewriteSlices.match(action) && action.payload.includes(name);
+    return reducer(shouldRewrite ? cloneDeep(state) : state, action);
+  };
+}
+
 function migrateState(state: PersistedState): PersistedState {
   if (state && state._persist.version !== STORAGE_VERSION) {
     throw new Error(`stored version must be ${STORAGE_VERSION}, received ${state._persist.version}`);
@@ -36,31 +48,37 @@ export function createSlicePersistence(
   reportStatus: (status: StorageStatus) => void,
 ): SlicePersistence {
   function persistSlice<State extends object>(keyPrefix: string, slice: NamedSlice<State>): Reducer<State> {
-    // redux-persist overwrites a row that failed to load. It calls `migrate` only after a successful read.
+    const reportFailure = () => reportStatus({ sliceName: slice.name, hasFailed: true });
     let isLoaded = false;
-    const reducer = persistReducer(
+    const reducer = persistReducer<State>(
       {
         keyPrefix,
         key: slice.name,
         version: STORAGE_VERSION,
         timeout: 0,
-        async migrate(storedState) {
-          const state = migrateState(storedState);
-          isLoaded = true;
-          return state;
+        async getStoredState(config) {
+          try {
+            const state = migrateState((await getStoredState(config)) as PersistedState);
+            isLoaded = true;
+            return state;
+          } catch {
+            reportFailure();
+            return undefined;
+          }
         },
         storage: {
           getItem: (key: string) => storage.getItem(key),
           removeItem: (key: string) => storage.removeItem(key),
           async setItem(key: string, value: string) {
-            if (!isLoaded) throw new Error(`key ${key} failed to load and must not be overwritten`);
+            // redux-persist would overwrite a row that failed to load with the initial state.
+            if (!isLoaded) return;
             await storage.setItem(key, value);
             reportStatus({ sliceName: slice.name, hasFailed: false });
           },
         },
-        writeFailHandler: () => reportStatus({ sliceName: slice.name, hasFailed: true }),
+        writeFailHandler: reportFailure,
       },
-      slice.reducer,
+      createRewritableReducer(slice),
     );
     // The `_persist` field is private to redux-persist, so it stays out of `RootState`.
     return reducer as unknown as Reducer<State>;

@@ -1,11 +1,9 @@
-import { persistStore, type Persistor } from 'redux-persist';
+import { once } from 'es-toolkit/function';
 
 import type { SessionUser } from '../../domain/account/user';
 import type { Services } from '../../services/services';
-import { combineSubscriptions } from '../../services/subscription';
 import { createAppStore } from '../createAppStore';
-import { restoreEventCache } from '../events/eventCacheSlice';
-import { readEventCache, startEventCacheWriter } from '../persistence/eventCacheStorage';
+import { startPersistence } from '../persistence/startPersistence';
 import { startRuntime } from '../runtime/startRuntime';
 import type { AppStore } from '../types';
 import { startSessionProcesses } from './sessionProcesses';
@@ -17,38 +15,20 @@ export interface Session {
   close(): Promise<void>;
 }
 
-function rehydrateStore(store: AppStore): Promise<Persistor> {
-  return new Promise((resolve) => {
-    const persistor = persistStore(store, null, () => resolve(persistor));
-  });
-}
-
-/** Loads the user's stored state, without waiting for the network, and starts syncing. */
+/**
+ * Loads the user's stored state, without waiting for the network, and starts syncing.
+ * Two open sessions of one user overwrite each other's rows; `acquireSession` shares one.
+ */
 export async function openSession(services: Services, user: SessionUser | null): Promise<Session> {
   const store = createAppStore(services, user);
-  const [persistor, eventCache] = await Promise.all([
-    rehydrateStore(store),
-    user ? readEventCache(services.storage, user.id) : {},
-  ]);
-  store.dispatch(restoreEventCache(eventCache));
+  const stopPersistence = await startPersistence(store, services, user?.id ?? null);
+  const stopRuntime = startRuntime(store, services);
+  const stopProcesses = user && startSessionProcesses({ store, services, userId: user.id });
 
-  const subscriptions = [startRuntime(store, services)];
-  const flushFunctions: (() => Promise<unknown>)[] = [persistor.flush];
-  if (user) {
-    const context = { store, services, userId: user.id };
-    const { flushWrites, stopWriter } = startEventCacheWriter(context);
-    flushFunctions.push(flushWrites);
-    subscriptions.push(stopWriter, startSessionProcesses(context));
-  }
-  const stopProcesses = combineSubscriptions(subscriptions);
-
-  return {
-    user,
-    store,
-    async close() {
-      stopProcesses();
-      persistor.pause();
-      await Promise.all(flushFunctions.map((flushState) => flushState()));
-    },
-  };
+  const close = once(() => {
+    stopProcesses?.();
+    stopRuntime();
+    return stopPersistence();
+  });
+  return { user, store, close };
 }

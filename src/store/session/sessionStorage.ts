@@ -1,6 +1,6 @@
 import type { SessionUser } from '../../domain/account/user';
 import type { KeyValueStorage } from '../../services/services';
-import { outboxSlice } from '../events/outboxSlice';
+import { getOutboxKeys } from '../persistence/outboxFallback';
 import { getUserKeyPrefix, SESSION_KEY } from '../persistence/storageKeys';
 
 /** Returns null when no user is stored or the row is unreadable; Auth then reports the user. */
@@ -22,7 +22,9 @@ export async function removeUserData(
   { shouldKeepOutbox = false } = {},
 ) {
   const prefix = getUserKeyPrefix(userId);
-  const keptKey = shouldKeepOutbox ? prefix + outboxSlice.name : null;
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix) && key !== keptKey);
+  const keptKeys = shouldKeepOutbox ? getOutboxKeys(userId) : [];
+  const keys = (await storage.getAllKeys()).filter(
+    (key) => key.startsWith(prefix) && !keptKeys.includes(key),
+  );
   await Promise.all(keys.map((key) => storage.removeItem(key)));
 }

@@ -1,5 +1,8 @@
-import { openSession, type Session } from './openSession';
+import { noop } from 'es-toolkit/function';
+
+import type { Session } from './openSession';
 import { readStoredUser, removeUserData, writeStoredUser } from './sessionStorage';
+import { acquireSession, type SharedSession } from './sharedSession';
 import type { SessionUser } from '../../domain/account/user';
 import type { Services } from '../../services/services';
 import { selectOutboxEntries } from '../events/eventSelectors';
@@ -11,7 +14,7 @@ import { selectHasStorageFailure } from '../runtime/runtimeSlice';
  */
 export function startSessions(services: Services, listener: (session: Session) => void): () => Promise<void> {
   const { auth, storage } = services;
-  let session: Session | undefined;
+  let session: SharedSession | undefined;
 
   async function endSession({ user, store, close }: Session) {
     await close();
@@ -24,9 +27,11 @@ export function startSessions(services: Services, listener: (session: Session) =
 
   async function switchUser(user: SessionUser | null) {
     if (session && session.user?.id === user?.id) return;
+    // The stored user changes last, so that an interrupted wipe is repeated at the next start.
     // A storage failure must not block signing in or out.
-    await Promise.allSettled([session && endSession(session), writeStoredUser(storage, user)]);
-    session = await openSession(services, user);
+    if (session) await endSession(session).catch(noop);
+    await writeStoredUser(storage, user).catch(noop);
+    session = await acquireSession(services, user);
     listener(session);
   }
 
@@ -38,6 +43,6 @@ export function startSessions(services: Services, listener: (session: Session) =
   return async () => {
     unsubscribe();
     await transitions;
-    await session?.close();
+    await session?.release();
   };
 }

@@ -1,7 +1,7 @@
 import type { Baby, Membership } from '../../domain/baby/baby';
 import { EVENT_TYPES } from '../../domain/events/event';
 import { combineSubscriptions, type Unsubscribe } from '../../services/subscription';
-import { receiveBaby, receiveMemberBabyIds, receiveMembers, removeBaby } from '../babies/babiesSlice';
+import { receiveBaby, receiveMembers } from '../babies/babiesSlice';
 import { observeStore } from '../observeStore';
 import type { SessionContext } from '../types';
 import { startEventSync } from './eventSync';
@@ -22,9 +22,8 @@ function subscribeToBabyData(context: SessionContext, babyId: string): Unsubscri
   ]);
 }
 
-/** Follows the user's memberships, and each member baby's profile, members and events. */
+/** Follows the profile, members and events of each baby that the user is a member of. */
 export function startBabySync(context: SessionContext): Unsubscribe {
-  const { store, services, userId } = context;
   const subscriptionsByBabyId = new Map<string, Unsubscribe>();
 
   function updateSubscriptions(babyIds: string[] | null) {
@@ -39,22 +38,8 @@ export function startBabySync(context: SessionContext): Unsubscribe {
     }
   }
 
-  // `permission-denied` has other causes too, so only a server snapshot that lacks a baby wipes it.
-  function handleMemberships(memberships: Membership[]) {
-    const babyIds = memberships.map((membership) => membership.babyId);
-    const previousIds = store.getState().babies.memberBabyIds ?? [];
-    for (const babyId of previousIds.filter((id) => !babyIds.includes(id))) {
-      store.dispatch(removeBaby({ babyId, isRevoked: true }));
-    }
-    store.dispatch(receiveMemberBabyIds(babyIds));
-  }
-
   return combineSubscriptions([
-    observeStore(store, (state) => state.babies.memberBabyIds, updateSubscriptions),
-    subscribeWithRetry(
-      (observer) => services.babies.subscribeToMemberships(userId, observer),
-      handleMemberships,
-    ),
+    observeStore(context.store, (state) => state.babies.memberBabyIds, updateSubscriptions),
     () => updateSubscriptions(null),
   ]);
 }

@@ -1,17 +1,39 @@
-import { getErrorCode } from '../../domain/errors';
+import { getErrorCode, type ErrorCode } from '../../domain/errors';
 import type { BabyEvent } from '../../domain/events/event';
 import { isLaterRevision } from '../../domain/events/revision';
 import { combineSubscriptions, type Unsubscribe } from '../../services/subscription';
-import { receiveRevisions } from '../events/eventCacheSlice';
-import { selectCachedCollection, selectOutboxEntries } from '../events/eventSelectors';
-import { dequeueRevision, setRevisionRefused } from '../events/outboxSlice';
+import { selectCachedCollection } from '../events/eventSelectors';
+import { applyServerRevisions } from '../events/eventThunks';
+import { setRevisionRefused } from '../events/outboxSlice';
 import { observeStore } from '../observeStore';
 import { selectIsOnline } from '../runtime/runtimeSlice';
 import type { SessionContext } from '../types';
 import { getRetryDelayMs } from './retry';
+import { selectWaitingRevisions } from './syncSelectors';
+
+const REFUSAL_CODES: ErrorCode[] = ['permissionDenied', 'invalidInput'];
+
+/** Writes `revision`, and returns the revisions of its event that the server is then known to hold. */
+async function uploadRevision(
+  { store, services: { events } }: SessionContext,
+  revision: BabyEvent,
+): Promise<BabyEvent[]> {
+  const collection = { babyId: revision.babyId, type: revision.type };
+  const confirmed = selectCachedCollection(store.getState(), collection)?.eventsById[revision.id];
+  if (confirmed && !isLaterRevision(revision, confirmed)) return [confirmed];
+  try {
+    await events.writeRevision(revision);
+    return [revision];
+  } catch (error) {
+    if (!REFUSAL_CODES.includes(getErrorCode(error))) throw error;
+    // A stale write finds its successor here. After a sign-out or a revocation this read fails as well.
+    return events.fetchRevisions(collection, revision.id);
+  }
+}
 
 /** Sends queued revisions, with one write in flight per event and no retry limit. */
-export function startOutboxSync({ store, services }: SessionContext): Unsubscribe {
+export function startOutboxSync(context: SessionContext): Unsubscribe {
+  const { store } = context;
   const busyEventIds = new Set<string>();
   const failureCounts = new Map<string, number>();
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
@@ -23,50 +45,41 @@ export function startOutboxSync({ store, services }: SessionContext): Unsubscrib
     flushOutbox();
   }
 
-  function handleAcknowledgement(revision: BabyEvent) {
+  function handleResponse(revision: BabyEvent, serverRevisions: BabyEvent[]) {
     const { id, babyId, type } = revision;
+    const isQueued = () => id in store.getState().outbox.entriesByEventId;
+    // Without an entry, a listener has settled the event or the baby has been wiped.
+    if (isQueued()) store.dispatch(applyServerRevisions({ babyId, type, revisions: serverRevisions }));
+    // The server neither holds nor has superseded a `revision` that is still queued.
+    if (isQueued()) store.dispatch(setRevisionRefused({ revision, isRefused: true }));
     failureCounts.delete(id);
-    store.dispatch(receiveRevisions({ babyId, type, revisions: [revision], now: services.clock.getNow() }));
-    store.dispatch(dequeueRevision(revision));
     releaseEvent(id);
   }
 
-  function handleFailure(revision: BabyEvent, error: unknown) {
-    const code = getErrorCode(error);
-    if (code === 'permissionDenied' || code === 'invalidInput') {
-      store.dispatch(setRevisionRefused({ revision, isRefused: true }));
-      releaseEvent(revision.id);
-      return;
-    }
-    const failureCount = failureCounts.get(revision.id) ?? 0;
-    failureCounts.set(revision.id, failureCount + 1);
+  function scheduleRetry(eventId: string) {
+    const failureCount = failureCounts.get(eventId) ?? 0;
+    failureCounts.set(eventId, failureCount + 1);
     retryTimers.set(
-      revision.id,
-      setTimeout(() => releaseEvent(revision.id), getRetryDelayMs(failureCount)),
-    );
-  }
-
-  function sendRevision(revision: BabyEvent) {
-    busyEventIds.add(revision.id);
-    services.events.writeRevision(revision).then(
-      () => isActive && handleAcknowledgement(revision),
-      (error: unknown) => isActive && handleFailure(revision, error),
+      eventId,
+      setTimeout(() => releaseEvent(eventId), getRetryDelayMs(failureCount)),
     );
   }
 
   function flushOutbox() {
-    const state = store.getState();
-    for (const { revision, isRefused } of selectOutboxEntries(state)) {
-      const confirmed = selectCachedCollection(state, revision)?.eventsById[revision.id];
-      if (confirmed && !isLaterRevision(revision, confirmed)) store.dispatch(dequeueRevision(revision));
-      else if (!isRefused && !busyEventIds.has(revision.id) && selectIsOnline(state)) sendRevision(revision);
+    if (!selectIsOnline(store.getState())) return;
+    for (const revision of selectWaitingRevisions(store.getState())) {
+      if (busyEventIds.has(revision.id)) continue;
+      busyEventIds.add(revision.id);
+      uploadRevision(context, revision).then(
+        (serverRevisions) => isActive && handleResponse(revision, serverRevisions),
+        () => isActive && scheduleRetry(revision.id),
+      );
     }
   }
 
   return combineSubscriptions([
-    observeStore(store, selectOutboxEntries, flushOutbox),
+    observeStore(store, selectWaitingRevisions, flushOutbox),
     observeStore(store, selectIsOnline, flushOutbox),
-    observeStore(store, (state) => state.eventCache, flushOutbox),
     () => {
       isActive = false;
       retryTimers.forEach((timer) => clearTimeout(timer));

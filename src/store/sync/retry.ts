@@ -12,6 +12,7 @@ export function subscribeWithRetry<T>(
   subscribe: (observer: Observer<T>) => Unsubscribe,
   listener: (value: T) => void,
 ): Unsubscribe {
+  let isActive = true;
   let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   const observer: Observer<T> = {
@@ -20,6 +21,8 @@ export function subscribeWithRetry<T>(
       listener(value);
     },
     onError() {
+      if (!isActive) return;
+      clearTimeout(timer);
       timer = setTimeout(() => {
         unsubscribe();
         unsubscribe = subscribe(observer);
@@ -29,6 +32,7 @@ export function subscribeWithRetry<T>(
   let unsubscribe = subscribe(observer);
 
   return () => {
+    isActive = false;
     clearTimeout(timer);
     unsubscribe();
   };

@@ -1,3 +1,25 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const syncStatusSlice = createSlice({ name: 'syncStatus', initialState: {}, reducers: {} });
+interface SyncStatusState {
+  /** True when listeners have had no server connection for several seconds. */
+  isDisconnected: boolean;
+  /** True when the oldest waiting write has had no acknowledgement for several seconds. */
+  isOutboxStalled: boolean;
+}
+
+const initialState: SyncStatusState = { isDisconnected: false, isOutboxStalled: false };
+
+export const syncStatusSlice = createSlice({
+  name: 'syncStatus',
+  initialState,
+  reducers: {
+    setIsDisconnected(state, { payload: isDisconnected }: PayloadAction<boolean>) {
+      state.isDisconnected = isDisconnected;
+    },
+    setIsOutboxStalled(state, { payload: isOutboxStalled }: PayloadAction<boolean>) {
+      state.isOutboxStalled = isOutboxStalled;
+    },
+  },
+});
+
+export const { setIsDisconnected, setIsOutboxStalled } = syncStatusSlice.actions;

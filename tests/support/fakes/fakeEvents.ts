@@ -1,7 +1,8 @@
 import type { FakeServer } from './fakeServer';
-import { compareEvents, getEventTime } from '../../../src/domain/events/event';
+import { compareEvents, getEventTime, type BabyEvent } from '../../../src/domain/events/event';
 import type { EventCollection, EventService } from '../../../src/services/events/eventService';
 
+/** Accepts every write and ignores cursors. `tests/sync/simulatedDatabase.ts` models both. */
 export function createFakeEvents(server: FakeServer): EventService {
   const readRange = ({ babyId, type }: EventCollection, start = 0, end = Infinity) =>
     server.revisions.filter(
@@ -11,9 +12,9 @@ export function createFakeEvents(server: FakeServer): EventService {
         getEventTime(event) >= start &&
         getEventTime(event) < end,
     );
-  const readBatch = (collection: EventCollection, start?: number) => ({
-    revisions: readRange(collection, start),
-    cursor: server.revisions.length,
+  const readBatch = (collection: EventCollection, source: BabyEvent['source'], start?: number) => ({
+    revisions: readRange(collection, start).filter((event) => event.source === source),
+    cursor: 0,
   });
 
   return {
@@ -21,12 +22,20 @@ export function createFakeEvents(server: FakeServer): EventService {
       server.revisions.push(revision);
       server.publishChanges();
     },
+    fetchRevisions: async (collection, eventId) => readRange(collection).filter(({ id }) => id === eventId),
     fetchRange: async (collection, { start, end }) => readRange(collection, start, end),
     fetchPage: async (collection, end, limit) =>
       readRange(collection, 0, end).sort(compareEvents).reverse().slice(0, limit),
-    fetchInitial: async (collection, start) => readBatch(collection, start),
+    fetchInitial: async (collection, start) => ({
+      revisions: readRange(collection, start),
+      cursor: 0,
+      importCursor: 0,
+    }),
     subscribeToChanges: (collection, _cursor, observer) =>
-      server.subscribeToValue(() => readBatch(collection), observer),
+      server.subscribeToValue(() => readBatch(collection, 'app'), observer),
+    subscribeToImports: (collection, { start }, observer) =>
+      server.subscribeToValue(() => readBatch(collection, 'import', start), observer),
+    subscribeToConnection: (_userId, observer) => server.subscribeToValue(() => true, observer),
     resetConnection: async () => {},
   };
 }

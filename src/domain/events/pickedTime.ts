@@ -1,7 +1,7 @@
 import { MAX_FUTURE_MINUTES } from './eventSchema';
 import { addDays } from '../time/calendar';
 import { addMinutes, HOUR_MS } from '../time/duration';
-import { getCalendarDate, getInstantCandidates } from '../time/zonedTime';
+import { getCalendarDate, getInstant, getInstantCandidates, getMinuteOfDay } from '../time/zonedTime';
 
 const MAX_INFERRED_SLEEP_MS = 18 * HOUR_MS;
 
@@ -42,4 +42,10 @@ export function resolvePickedEnd(minuteOfDay: number, start: number, timeZone: s
   const occurrences = getOccurrencesAround(minuteOfDay, start, timeZone);
   const end = occurrences.find((instant) => instant > start && instant - start <= MAX_INFERRED_SLEEP_MS);
   return end ?? findNearest(occurrences, start);
+}
+
+/** Moves a `start` in a repeated hour to its first occurrence when only that one is before `end`. */
+export function resolveRepeatedStart(start: number, end: number, timeZone: string): number {
+  const first = getInstant(getCalendarDate(start, timeZone), getMinuteOfDay(start, timeZone), timeZone);
+  return first < end && end <= start ? first : start;
 }

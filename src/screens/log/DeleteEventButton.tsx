@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSheetControls } from './sheetControls';
 import { Button } from '../../components/Button';
 import { useConfirmation } from '../../components/overlays/DialogProvider';
 import type { BabyEvent } from '../../domain/events/event';
@@ -9,16 +10,11 @@ import { useLogFeedback } from '../../hooks/useLogFeedback';
 import { useAppDispatch } from '../../hooks/useStore';
 import { applyEventChanges } from '../../store/events/eventThunks';
 
-export function DeleteEventButton({
-  events,
-  onDeleted,
-}: {
-  events: readonly BabyEvent[];
-  onDeleted: () => void;
-}) {
+export function DeleteEventButton({ events }: { events: readonly BabyEvent[] }) {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const { confirmChange } = useLogFeedback();
+  const { closeSheet, runWhileOpen } = useSheetControls();
   const dispatch = useAppDispatch();
   const baby = useBaby();
 
@@ -32,7 +28,7 @@ export function DeleteEventButton({
     if (!isConfirmed) return;
     const changes = events.map((previous): EventChange => ({ operation: 'delete', previous }));
     confirmChange(t('log.delete.done'), dispatch(applyEventChanges(baby.id, changes)));
-    onDeleted();
+    closeSheet();
   }
 
   return (
@@ -40,7 +36,7 @@ export function DeleteEventButton({
       label={t('log.delete.action')}
       variant="destructiveText"
       icon="trash-can-outline"
-      onPress={deleteEvents}
+      onPress={() => runWhileOpen(deleteEvents)}
     />
   );
 }

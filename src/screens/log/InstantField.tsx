@@ -13,6 +13,7 @@ import { parseClockTime, toClockTime } from '../../domain/time/calendar';
 import { getCalendarDate, getInstant, getMinuteOfDay } from '../../domain/time/zonedTime';
 import { useBaby } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectNow } from '../../store/runtime/runtimeSlice';
 import { sizes, spacing } from '../../theme/tokens';
@@ -43,6 +44,7 @@ export function InstantField({
   const { formatTime, formatRelativeDate } = useFormatters();
   const { DateTimePicker } = useNativeInputs();
   const { timeZone } = useBaby();
+  const isCompact = useIsCompactLayout();
   const now = useAppSelector(selectNow);
   const [initialValue] = useState(value);
   const [isDatePicked, setIsDatePicked] = useState(false);
@@ -98,6 +100,7 @@ export function InstantField({
   return (
     <FieldFrame
       {...frame}
+      label={isCompact ? label : undefined}
       isActive={openMode !== null}
       picker={
         openMode && (
@@ -112,9 +115,11 @@ export function InstantField({
       }
     >
       <Row isFlexible canWrap justify="space-between">
-        <Text aria-hidden color="textSecondary" style={styles.label}>
-          {label}
-        </Text>
+        {!isCompact && (
+          <Text aria-hidden color="textSecondary" style={styles.label}>
+            {label}
+          </Text>
+        )}
         <Row canWrap style={styles.parts}>
           {value !== null && renderPart('date', formatRelativeDate(date, today, 'shortDayMonth'))}
           {renderPart('time', value === null ? placeholder : formatTime(value))}

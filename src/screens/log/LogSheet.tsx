@@ -1,34 +1,79 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DiaperForm } from './DiaperForm';
+import { FeedingForm } from './FeedingForm';
 import type { LogRequest } from './logRequest';
+import { NightWakingForm } from './NightWakingForm';
+import { SheetControlsContext } from './sheetControls';
 import { SleepForm } from './SleepForm';
 import { Sheet } from '../../components/overlays/Sheet';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { EVENT_TYPES } from '../../domain/events/event';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 
-export function LogSheet({ request, onClose }: { request: LogRequest; onClose: () => void }) {
+interface LogSheetProps {
+  request: LogRequest;
+  /** Null closes the sheet. */
+  onRequestChange: (request: LogRequest | null) => void;
+}
+
+function RequestedForm({ request }: { request: LogRequest }) {
+  switch (request.type) {
+    case 'sleep':
+      return <SleepForm sleep={request.event} initialTimes={request.initialTimes} />;
+    case 'feeding':
+      return <FeedingForm feeding={request.event} />;
+    case 'diaper':
+      return <DiaperForm diaper={request.event} />;
+    case 'nightWaking':
+      return <NightWakingForm night={request.event} />;
+  }
+}
+
+export function LogSheet({ request, onRequestChange }: LogSheetProps) {
   const { t } = useTranslation();
   const confirmDiscard = useDiscardConfirmation();
   const [isDirty, setIsDirty] = useState(false);
+  const isClosingRef = useRef(false);
+  const isNewEvent = request.type !== 'nightWaking' && !request.event;
 
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
+  function closeSheet() {
+    isClosingRef.current = true;
+    onRequestChange(null);
   }
+
+  function runWhileOpen(action: () => void) {
+    if (!isClosingRef.current) action();
+  }
+
+  function discardForm(onDiscarded: () => void) {
+    runWhileOpen(async () => {
+      if (isDirty && !(await confirmDiscard())) return;
+      setIsDirty(false);
+      onDiscarded();
+    });
+  }
+
+  const switchForm = (nextRequest: LogRequest) => discardForm(() => onRequestChange(nextRequest));
 
   return (
     <Sheet
-      title={t(request.event ? 'log.editTitle.sleep' : 'log.addTitle.sleep')}
+      title={isNewEvent ? t(`log.addTitle.${request.type}`) : t(`log.editTitle.${request.type}`)}
       canSwipeToClose={!isDirty}
-      onRequestClose={requestClose}
+      onRequestClose={() => discardForm(closeSheet)}
     >
-      {request.type === 'sleep' && (
-        <SleepForm
-          sleep={request.event}
-          initialTimes={request.initialTimes}
-          onDirtyChange={setIsDirty}
-          onDone={onClose}
+      {isNewEvent && (
+        <SegmentedControl
+          label={t('log.type')}
+          options={EVENT_TYPES.map((value) => ({ value, label: t(`common.eventType.${value}`) }))}
+          value={request.type}
+          onChange={(type) => type !== request.type && switchForm({ type })}
         />
       )}
+      <SheetControlsContext value={{ setIsDirty, switchForm, closeSheet, runWhileOpen }}>
+        <RequestedForm request={request} />
+      </SheetControlsContext>
     </Sheet>
   );
 }

@@ -24,7 +24,7 @@ export function LogSheetProvider({ children }: PropsWithChildren) {
   return (
     <LogSheetContext value={setRequest}>
       {children}
-      {request && <LogSheet request={request} onClose={() => setRequest(null)} />}
+      {request && <LogSheet request={request} onRequestChange={setRequest} />}
     </LogSheetContext>
   );
 }

@@ -45,6 +45,40 @@ it('shows a time in the skipped hour as the time that exists', async () => {
   expect(screen.getByRole('button', { name: 'Start time, 03:30' })).toBeVisible();
 });
 
+it('saves a sleep across the repeated hour', async () => {
+  const babies = [createBaby({ timeZone: 'America/Chicago' })];
+  const { server } = await renderApp({ now: '2026-11-01T08:00-06:00', babies });
+
+  await enterSleep('01:40', '01:10');
+  await pressButton('Save');
+
+  expect(server.revisions).toMatchObject([
+    { start: parseTime('2026-11-01T01:40-05:00'), end: parseTime('2026-11-01T01:10-06:00') },
+  ]);
+});
+
+it('finds no overlap with a sleep that ended within the picked minute', async () => {
+  await renderApp({ events: [createSleep('10:00', '10:30:40')] });
+
+  await enterSleep('10:30', '11:00');
+  await pressButton('Save');
+
+  expect(screen.getByText('Sleep saved')).toBeOnTheScreen();
+});
+
+it.each([
+  ['13:00', '14:00', 'nap'],
+  ['18:00', '06:30', 'night'],
+  ['18:10', '18:35', 'nap'],
+])('saves %s–%s as %s', async (start, end, expectedKind) => {
+  const { server } = await renderApp({ now: '15:00' });
+
+  await enterSleep(start, end);
+  await pressButton('Save');
+
+  expect(server.revisions).toMatchObject([{ kind: expectedKind }]);
+});
+
 it('keeps a sleep running when its start changes', async () => {
   await renderApp({ now: '10:25', events: [createSleep('10:10', null)] });
   await pressButton(/Nap 1/);
@@ -173,5 +207,37 @@ describe('overlap', () => {
     await pressButton('Cancel');
 
     expect(server.revisions).toHaveLength(1);
+  });
+});
+
+describe('night waking', () => {
+  async function addWaking(start, end) {
+    const services = await renderApp({ now: '08:00', events: [createSleep('yesterday 19:00', '06:30')] });
+    await pressButton(/^06:30/);
+    await pressButton('Add a night waking');
+    await pickValue('Awake time', start);
+    await pickValue('Asleep again time', end);
+    await pressButton('Save');
+    return services;
+  }
+
+  it('is taken out of the night', async () => {
+    await addWaking('02:00', '02:10');
+
+    expect(screen.getByText(/^Night 11 h 20 m/)).toBeVisible();
+  });
+
+  it('is removed by undo', async () => {
+    await addWaking('02:00', '02:10');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText(/^Night 11 h 30 m/)).toBeVisible();
+  });
+
+  it('must end within the night', async () => {
+    await addWaking('06:00', '06:45');
+
+    expect(screen.getByRole('alert', { name: 'Choose a time within 19:00–06:30' })).toBeVisible();
   });
 });

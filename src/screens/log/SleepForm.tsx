@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { DeleteEventButton } from './DeleteEventButton';
+import { EventFormFooter } from './EventFormFooter';
 import { InstantField } from './InstantField';
-import type { EventFormProps } from './logRequest';
-import { NoteField } from './NoteField';
 import { RecentTimeChips } from './RecentTimeChips';
+import { useSheetControls } from './sheetControls';
 import { useEventDraft } from './useEventDraft';
 import { useSaveSleep } from './useSaveSleep';
 import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { classifySleep } from '../../domain/events/classifySleeps';
 import { createSleepContent, SLEEP_KINDS } from '../../domain/events/event';
-import { resolvePickedEnd } from '../../domain/events/pickedTime';
+import { resolvePickedEnd, resolveRepeatedStart } from '../../domain/events/pickedTime';
 import { pickSleepContent, type Sleep } from '../../domain/events/sleep';
 import { getMinutesBetween, type Interval } from '../../domain/time/duration';
 import { getMinuteOfDay } from '../../domain/time/zonedTime';
@@ -20,24 +19,24 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { selectSleeps } from '../../store/events/eventSelectors';
 import { selectPlanInput } from '../../store/schedule/scheduleSelectors';
 
-interface SleepFormProps extends EventFormProps {
+interface SleepFormProps {
   sleep?: Sleep;
   initialTimes?: Interval;
 }
 
-export function SleepForm({ sleep, initialTimes, onDirtyChange, onDone }: SleepFormProps) {
+export function SleepForm({ sleep, initialTimes }: SleepFormProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { settings, now } = useBabySelector(selectPlanInput);
   const sleeps = useBabySelector(selectSleeps);
-  const { submitSleep, isAlreadyRunning } = useSaveSleep(sleep, onDone);
-  const { draft, maxNoteLength, updateDraft, validateDraft, getFieldError } = useEventDraft(
-    (openedAt) =>
-      sleep
-        ? pickSleepContent(sleep)
-        : createSleepContent(initialTimes?.start ?? openedAt, initialTimes?.end ?? null),
-    onDirtyChange,
+  const { submitSleep, isAlreadyRunning } = useSaveSleep(sleep);
+  const { switchForm } = useSheetControls();
+  const form = useEventDraft((openedAt) =>
+    sleep
+      ? pickSleepContent(sleep)
+      : createSleepContent(initialTimes?.start ?? openedAt, initialTimes?.end ?? null),
   );
+  const { draft, updateDraft, submitContent, getFieldError } = form;
   const { timeZone } = settings;
   const otherSleeps = sleeps.filter((other) => other.id !== sleep?.id);
 
@@ -46,11 +45,6 @@ export function SleepForm({ sleep, initialTimes, onDirtyChange, onDone }: SleepF
     const end =
       draft.end === null ? null : resolvePickedEnd(getMinuteOfDay(draft.end, timeZone), start, timeZone);
     updateDraft({ start, end });
-  }
-
-  function saveDraft() {
-    const content = validateDraft();
-    if (content) void submitSleep(content);
   }
 
   return (
@@ -79,7 +73,7 @@ export function SleepForm({ sleep, initialTimes, onDirtyChange, onDone }: SleepF
           isAlreadyRunning && draft.end === null ? t('validation.sleepAlreadyRunning') : getFieldError('end')
         }
         resolveTime={(minuteOfDay) => resolvePickedEnd(minuteOfDay, draft.start, timeZone)}
-        onChange={(end) => updateDraft({ end })}
+        onChange={(end) => updateDraft({ start: resolveRepeatedStart(draft.start, end, timeZone), end })}
         onClear={() => updateDraft({ end: null })}
       />
       <SegmentedControl
@@ -88,14 +82,20 @@ export function SleepForm({ sleep, initialTimes, onDirtyChange, onDone }: SleepF
         value={classifySleep(draft, otherSleeps, settings, now)}
         onChange={(kind) => updateDraft({ kind, isKindOverridden: true })}
       />
-      <NoteField
-        value={draft.note}
-        maxLength={maxNoteLength}
-        error={getFieldError('note')}
-        onChange={(note) => updateDraft({ note })}
+      {sleep?.kind === 'night' && !sleep.isForgotten && (
+        <Button
+          label={t('log.editTitle.nightWaking')}
+          variant="secondary"
+          icon="plus"
+          isCompact
+          onPress={() => switchForm({ type: 'nightWaking', event: sleep })}
+        />
+      )}
+      <EventFormFooter
+        form={form}
+        savedEvents={sleep?.sourceEvents}
+        onSave={() => submitContent(draft, submitSleep)}
       />
-      <Button label={t('common.save')} onPress={saveDraft} />
-      {sleep && <DeleteEventButton events={sleep.sourceEvents} onDeleted={onDone} />}
     </>
   );
 }

@@ -6,10 +6,5 @@ import type { Interval } from '../../domain/time/duration';
 export type LogRequest =
   | { type: 'sleep'; event?: Sleep; initialTimes?: Interval }
   | { type: 'feeding'; event?: FeedingEvent }
-  | { type: 'diaper'; event?: DiaperEvent };
-
-export interface EventFormProps {
-  onDirtyChange: (isDirty: boolean) => void;
-  /** Closes the sheet after a save or delete. */
-  onDone: () => void;
-}
+  | { type: 'diaper'; event?: DiaperEvent }
+  | { type: 'nightWaking'; event: Sleep };

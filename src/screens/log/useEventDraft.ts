@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
 
+import { useSheetControls } from './sheetControls';
 import type { EventContent } from '../../domain/events/event';
 import { createEventContentSchema, MAX_NOTE_LENGTH } from '../../domain/events/eventSchema';
 import { useServices } from '../../hooks/useServices';
@@ -11,11 +12,11 @@ interface FieldIssue {
   message: string;
 }
 
+export type EventDraft<Content extends EventContent> = ReturnType<typeof useEventDraft<Content>>;
+
 /** Holds the content that an event form edits, with its validation errors. */
-export function useEventDraft<Content extends EventContent>(
-  createInitialDraft: (now: number) => Content,
-  onDirtyChange: (isDirty: boolean) => void,
-) {
+export function useEventDraft<Content extends EventContent>(createInitialDraft: (now: number) => Content) {
+  const { setIsDirty } = useSheetControls();
   const { clock } = useServices();
   const getValidationMessage = useValidationMessage();
   const [initialDraft] = useState(() => createInitialDraft(clock.getNow()));
@@ -28,18 +29,18 @@ export function useEventDraft<Content extends EventContent>(
     const nextDraft = { ...draft, ...changes };
     setDraft(nextDraft);
     setIssues([]);
-    onDirtyChange(!isEqual(nextDraft, initialDraft));
+    setIsDirty(!isEqual(nextDraft, initialDraft));
   }
 
-  /** Returns the content to save, or null after showing its errors. */
-  function validateDraft(): Content | null {
-    const content = { ...draft, note: draft.note?.trim() || null };
-    const result = createEventContentSchema(clock.getNow(), maxNoteLength).safeParse(content);
+  /** Passes valid `content` to `onValid`, and otherwise shows its errors. */
+  function submitContent(content: Content, onValid: (content: Content) => void) {
+    const trimmed = { ...content, note: content.note?.trim() || null };
+    const result = createEventContentSchema(clock.getNow(), maxNoteLength).safeParse(trimmed);
     setIssues(result.error?.issues ?? []);
-    return result.success ? content : null;
+    if (result.success) onValid(trimmed);
   }
 
   const getFieldError = (field: keyof Content) =>
     getValidationMessage(issues.find((issue) => issue.path[0] === field));
-  return { draft, initialDraft, maxNoteLength, updateDraft, validateDraft, getFieldError };
+  return { draft, maxNoteLength, updateDraft, submitContent, getFieldError };
 }

@@ -1,0 +1,16 @@
+import type { LogRequest } from './logRequest';
+import { createRequiredContext } from '../../hooks/createRequiredContext';
+
+/** What a form can do with the Log event sheet that contains it. */
+export interface SheetControls {
+  setIsDirty(isDirty: boolean): void;
+  /** Replaces the form, after a confirmation if it has unsaved changes. */
+  switchForm(request: LogRequest): void;
+  /** Closes without a confirmation, as after a save or delete. */
+  closeSheet(): void;
+  /** Ignores `action` during the closing animation, in which the form still receives taps. */
+  runWhileOpen(action: () => void): void;
+}
+
+export const [SheetControlsContext, useSheetControls] =
+  createRequiredContext<SheetControls>('SheetControlsContext');

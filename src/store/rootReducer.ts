@@ -7,6 +7,7 @@ import { outboxSlice } from './events/outboxSlice';
 import { historySlice } from './history/historySlice';
 import { notificationsSlice } from './notifications/notificationsSlice';
 import type { SlicePersistence } from './persistence/slicePersistence';
+import { personalizationSlice } from './personalization/personalizationSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { premiumSlice } from './premium/premiumSlice';
 import { runtimeSlice } from './runtime/runtimeSlice';
@@ -18,6 +19,7 @@ export function createRootReducer({ persistForDevice, persistForUser }: SlicePer
     runtime: runtimeSlice.reducer,
     history: historySlice.reducer,
     syncStatus: syncStatusSlice.reducer,
+    personalization: personalizationSlice.reducer,
     preferences: persistForDevice(preferencesSlice),
     account: persistForUser(accountSlice),
     babies: persistForUser(babiesSlice),

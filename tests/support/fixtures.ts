@@ -89,3 +89,13 @@ export function createPlanInput({
     now: parseTime(now),
   };
 }
+
+/** Repeats `routine` (such as `09:00-10:00 19:00-07:00`) on each of the `dayCount` days before `TODAY`. */
+export function repeatRoutine(routine: string, dayCount: number): SleepSpec[] {
+  return Array.from({ length: dayCount }, (_, index) => addDays(TODAY, index - dayCount)).flatMap((date) =>
+    routine.split(' ').map((span): SleepSpec => {
+      const [start, end] = [span.slice(0, 5), span.slice(6)];
+      return [`${date}T${start}`, `${end < start ? addDays(date, 1) : date}T${end}`];
+    }),
+  );
+}

@@ -79,12 +79,10 @@ it('plans no sleep over a logged one', () => {
 });
 
 it('keeps a bedtime that has not passed within its limits', () => {
-  assertForAllPlans(({ bedtime, day, droppedNapCount }, { now }) => {
+  assertForAllPlans(({ bedtime, day, hasDroppedNap }, { now }) => {
     fc.pre(bedtime.start > now);
 
-    expect(bedtime.start).toBeGreaterThanOrEqual(
-      droppedNapCount > 0 ? day.earliestBedtime : day.bedWindowStart,
-    );
+    expect(bedtime.start).toBeGreaterThanOrEqual(hasDroppedNap ? day.earliestBedtime : day.bedWindowStart);
     expect(bedtime.start).toBeLessThanOrEqual(day.bedWindowEnd);
   });
 });

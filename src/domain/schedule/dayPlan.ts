@@ -1,11 +1,12 @@
 import { readDayLog } from './dayLog';
 import type { DayPlan, Projection } from './plan';
 import { createPlanContext, type PlanContext, type PlanInput } from './planContext';
-import { planExtraNap, projectDay, type ProjectionContext } from './projection';
+import { getBedtimeIfSkipped, planExtraNap, projectDay, type ProjectionContext } from './projection';
 import { getScheduleDay, type ScheduleDay } from './scheduleDay';
 import { isUnloggedSleepLikely } from './sleepBlocks';
 import { createAgeBasedModel } from './sleepModel';
 import { getScheduleRule } from '../age/ageRule';
+import { createPersonalizedModel } from '../personalization/personalizedModel';
 import { addDays, type CalendarDate } from '../time/calendar';
 import { getMinutesBetween } from '../time/duration';
 
@@ -13,9 +14,14 @@ const LONG_OVERDUE_MINUTES = 60;
 const NEXT_DAY_PREVIEW_MINUTES = 120;
 const MORNING_QUESTION_MINUTES = 180;
 
-export function createProjectionContext({ settings }: PlanInput, day: ScheduleDay): ProjectionContext {
-  const rule = getScheduleRule(settings, day.date);
-  return { day, rule, model: createAgeBasedModel(rule) };
+export function createProjectionContext(input: PlanInput, day: ScheduleDay): ProjectionContext {
+  const rule = getScheduleRule(input.settings, day.date);
+  const isPersonalized = input.settings.scheduleMode === 'personalized';
+  return {
+    day,
+    rule,
+    model: isPersonalized ? createPersonalizedModel(input, rule) : createAgeBasedModel(rule),
+  };
 }
 
 /** Late at night with no recent log, the plan that matters is tomorrow's. */
@@ -44,7 +50,7 @@ export function buildDayPlan(input: PlanInput): DayPlan {
   const isDaytime = (state.type === 'awake' || state.type === 'napping') && log.loggedBedtime === null;
   const isNight = state.type === 'nightSleep' || state.type === 'nightWaking';
   const earliestStart = isDaytime ? now : lastWake.time;
-  const projection = projectDay(context, lastWake, { earliestStart });
+  const projection = projectDay(context, lastWake, earliestStart);
   const naps = log.loggedBedtime === null ? projection.naps : [];
   const [nextNap] = naps;
   const extraNap = isDaytime && !nextNap ? planExtraNap(context, lastWake, projection.bedtime, now) : null;
@@ -60,9 +66,7 @@ export function buildDayPlan(input: PlanInput): DayPlan {
     naps,
     extraNap,
     nextSleep: isNight ? null : (nextNap ?? extraNap ?? projection.bedtime),
-    bedtimeIfSkipped: isLongOverdue
-      ? projectDay(context, lastWake, { earliestStart, skippedNapCount: 1 }).bedtime.start
-      : null,
+    bedtimeIfSkipped: isLongOverdue ? getBedtimeIfSkipped(context, lastWake, naps, now) : null,
     unconfirmedMorningWake: findUnconfirmedMorningWake(planContext),
   };
 }

@@ -46,7 +46,7 @@ export interface PastNap extends Interval {
 export interface Projection {
   naps: PlannedNap[];
   bedtime: PlannedBedtime;
-  droppedNapCount: number;
+  hasDroppedNap: boolean;
 }
 
 export interface DayPlan extends Projection {

@@ -54,29 +54,34 @@ function planBedtime(
   return { kind: 'bedtime', dueAt, start: Math.max(dueAt, earliestStart, wake.time), reason };
 }
 
-interface ProjectionOptions {
-  /** Overdue sleeps move to this instant. */
-  earliestStart?: number;
-  /** Naps to drop regardless of whether they fit. */
-  skippedNapCount?: number;
-}
-
-/** Plans the naps that still fit after `firstWake`, and bedtime. */
+/** Plans the naps that still fit after `firstWake`, and bedtime. Overdue sleeps move to `earliestStart`. */
 export function projectDay(
   context: ProjectionContext,
   firstWake: Wake,
-  { earliestStart = firstWake.time, skippedNapCount = 0 }: ProjectionOptions = {},
+  earliestStart = firstWake.time,
 ): Projection {
   const naps: PlannedNap[] = [];
   let wake = firstWake;
-  while (wake.napIndex < context.model.napCount - skippedNapCount) {
+  let hasDroppedNap = false;
+  while (context.model.hasNapAfter(wake)) {
     const nap = planNap(context, wake, earliestStart);
-    if (nap.end > getLatestNapEnd(context)) break;
+    hasDroppedNap = nap.end > getLatestNapEnd(context);
+    if (hasDroppedNap) break;
     naps.push(nap);
     wake = getWakeAfterNap(nap);
   }
-  const droppedNapCount = Math.max(0, context.model.napCount - wake.napIndex);
-  return { naps, bedtime: planBedtime(context, wake, earliestStart, droppedNapCount > 0), droppedNapCount };
+  return { naps, bedtime: planBedtime(context, wake, earliestStart, hasDroppedNap), hasDroppedNap };
+}
+
+/** Returns the bedtime that applies if the day has one nap fewer than `naps`. */
+export function getBedtimeIfSkipped(
+  context: ProjectionContext,
+  firstWake: Wake,
+  naps: readonly PlannedNap[],
+  now: number,
+): number {
+  const lastKeptNap = naps.at(-2);
+  return planBedtime(context, lastKeptNap ? getWakeAfterNap(lastKeptNap) : firstWake, now, true).start;
 }
 
 /** Offers a short nap when the bed window leaves the last wake window far above `wakeWindowMax`. */

@@ -17,7 +17,8 @@ export interface Wake {
 
 /** Supplies the durations that the planner arranges into a day. */
 export interface SleepModel {
-  napCount: number;
+  /** Returns false when bedtime is the next sleep. */
+  hasNapAfter(wake: Wake): boolean;
   getNapWindow(wake: Wake): Reason;
   getBedtimeWindow(wake: Wake): Reason;
   getNapMinutes(start: number, napIndex: number): number;
@@ -32,7 +33,7 @@ export function getWakeWindowMinutes(rule: AgeRule, napIndex: number): number {
 }
 
 function getAgeBasedNapWindow(rule: AgeRule, { napIndex, previousNapMinutes }: Wake): Reason {
-  const baselineMinutes = getWakeWindowMinutes(rule, napIndex);
+  const baselineMinutes = getWakeWindowMinutes(rule, Math.min(napIndex, rule.naps));
   const createReason = (type: ReasonType, minutes: number): Reason => ({
     type,
     windowMinutes: Math.round(minutes),
@@ -52,7 +53,7 @@ function getAgeBasedNapWindow(rule: AgeRule, { napIndex, previousNapMinutes }: W
 
 export function createAgeBasedModel(rule: AgeRule): SleepModel {
   return {
-    napCount: rule.naps,
+    hasNapAfter: (wake) => wake.napIndex < rule.naps,
     getNapWindow: (wake) => getAgeBasedNapWindow(rule, wake),
     getBedtimeWindow: () => ({ type: 'baseline', windowMinutes: rule.wakeWindowMax, shiftMinutes: 0 }),
     getNapMinutes: () => Math.round((rule.daySleepTargetH * 60) / rule.naps),

@@ -1,3 +1,103 @@
-import type { Notice } from '../today/notices/notice';
+import { useTranslation } from 'react-i18next';
 
-export const personalizationNotices: Notice[] = [];
+import { ErrorMessage } from '../../components/ErrorMessage';
+import type { IconName } from '../../components/Icon';
+import { NoticeCard } from '../../components/NoticeCard';
+import { getAge } from '../../domain/age/age';
+import { getAgeRule } from '../../domain/age/ageRule';
+import type { Baby, BabyProfile, DaySettings } from '../../domain/baby/baby';
+import { isPersonalizedClearlyCloser, type ModeErrors } from '../../domain/personalization/modeComparison';
+import { useBaby, useBabySelector } from '../../hooks/useBaby';
+import { useBabyUpdate } from '../../hooks/useBabyUpdate';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useAppDispatch } from '../../hooks/useStore';
+import { dismissNotice, selectIsNoticeDismissed } from '../../store/account/accountSlice';
+import { selectIsOwner, selectToday } from '../../store/babies/babySelectors';
+import { selectModeErrors } from '../../store/personalization/personalizationSlice';
+import { selectIsNight, selectSuggestedDaySettings } from '../../store/schedule/scheduleSelectors';
+import type { RootState } from '../../store/types';
+import { defineNotice, type Notice } from '../today/notices/notice';
+
+type OfferName = 'modeOffer' | 'timesOffer';
+
+/** A declined offer returns at the baby's next stage. */
+export function selectOfferId(state: RootState, baby: Baby, offerName: OfferName): string {
+  return `${offerName}:${baby.id}:${getAgeRule(getAge(baby, selectToday(state, baby)).weeks).minWeeks}`;
+}
+
+function selectCanOffer(state: RootState, baby: Baby, offerName: OfferName): boolean {
+  return (
+    selectIsOwner(state, baby) &&
+    !selectIsNight(state, baby) &&
+    !selectIsNoticeDismissed(state, selectOfferId(state, baby, offerName))
+  );
+}
+
+interface OfferCardProps {
+  offerName: OfferName;
+  icon: IconName;
+  message: string;
+  changes: Partial<BabyProfile>;
+}
+
+function OfferCard({ offerName, icon, message, changes }: OfferCardProps) {
+  const { t } = useTranslation();
+  const { saveChanges, errorMessage } = useBabyUpdate();
+  const dispatch = useAppDispatch();
+  const { name } = useBaby();
+  const offerId = useBabySelector((state, baby) => selectOfferId(state, baby, offerName));
+  return (
+    <NoticeCard
+      icon={icon}
+      tone="nap"
+      title={t(`personalization.${offerName}.title`, { name })}
+      message={message}
+      actions={[
+        {
+          label: t(`personalization.${offerName}.accept`),
+          onPress: () => saveChanges(changes, t(`personalization.${offerName}.done`)),
+        },
+        { label: t('common.notNow'), onPress: () => dispatch(dismissNotice(offerId)) },
+      ]}
+    >
+      <ErrorMessage message={errorMessage} />
+    </NoticeCard>
+  );
+}
+
+function ModeOfferCard({ subject: errors }: { subject: ModeErrors }) {
+  const { t } = useTranslation();
+  const message = t('personalization.evidence', { count: errors.personalized, ageBased: errors.ageBased });
+  return (
+    <OfferCard
+      offerName="modeOffer"
+      icon="creation"
+      message={message}
+      changes={{ scheduleMode: 'personalized' }}
+    />
+  );
+}
+
+function TimesOfferCard({ subject: settings }: { subject: DaySettings }) {
+  const { t } = useTranslation();
+  const { formatClockTime } = useFormatters();
+  const message = t('personalization.timesOffer.message', {
+    wakeTime: formatClockTime(settings.wakeTime),
+    start: formatClockTime(settings.bedWindowStart),
+    end: formatClockTime(settings.bedWindowEnd),
+  });
+  return <OfferCard offerName="timesOffer" icon="clock-edit-outline" message={message} changes={settings} />;
+}
+
+export const personalizationNotices: Notice[] = [
+  defineNotice(
+    (state, baby) =>
+      selectCanOffer(state, baby, 'timesOffer') ? selectSuggestedDaySettings(state, baby) : null,
+    TimesOfferCard,
+  ),
+  defineNotice((state, baby) => {
+    const errors = selectModeErrors(state, baby);
+    const isOpen = baby.scheduleMode === 'ageBased' && selectCanOffer(state, baby, 'modeOffer');
+    return isOpen && errors && isPersonalizedClearlyCloser(errors) ? errors : null;
+  }, ModeOfferCard),
+];

@@ -1,5 +1,6 @@
 import { getSleepAmount } from '../../domain/amount/sleepAmount';
 import type { Baby } from '../../domain/baby/baby';
+import { suggestDaySettings } from '../../domain/personalization/usualTimes';
 import { buildAdvice } from '../../domain/schedule/advice';
 import type { DayPlan } from '../../domain/schedule/plan';
 import type { PlanInput } from '../../domain/schedule/planContext';
@@ -23,6 +24,8 @@ export const selectSchedule = createBabySelector(
   [selectPlanInput, selectHasFullSchedule],
   (input, hasFullSchedule) => (hasFullSchedule ? buildSchedule(input) : buildAdvice(input)),
 );
+
+export const selectSuggestedDaySettings = createBabySelector([selectPlanInput], suggestDaySettings);
 
 export const selectSleepAmount = createBabySelector([selectPlanInput], getSleepAmount);
 

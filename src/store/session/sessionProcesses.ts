@@ -1,6 +1,7 @@
 import { combineSubscriptions, type Unsubscribe } from '../../services/subscription';
 import { startStageTracking } from '../growth/startStageTracking';
 import { startNotifications } from '../notifications/startNotifications';
+import { startModeComparison } from '../personalization/startModeComparison';
 import { startPremiumSync } from '../premium/startPremiumSync';
 import { startSync } from '../sync/startSync';
 import type { SessionContext } from '../types';
@@ -12,5 +13,6 @@ export function startSessionProcesses(context: SessionContext): Unsubscribe {
     startPremiumSync(context),
     startNotifications(context),
     startStageTracking(context),
+    startModeComparison(context),
   ]);
 }

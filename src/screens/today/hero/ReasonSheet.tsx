@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import type { DayPlan, PlannedSleep } from '../../../domain/schedule/plan';
 import { addMinutes } from '../../../domain/time/duration';
 import { useAppNavigation } from '../../../navigation/routes';
+import { ScheduleModeSetting } from '../../personalization/ScheduleModeSetting';
 import { useTextContext } from '../textContext';
 import { explainReason } from './reasonText';
 
@@ -54,6 +55,7 @@ export function ReasonSheet({ plan, onClose }: { plan: DayPlan; onClose: () => v
       ) : (
         <Text>{t('reason.night.detail', { time: formatTime(plan.day.start) })}</Text>
       )}
+      {plan.nextSleep?.reason.type === 'personalized' && <ScheduleModeSetting />}
       <Text variant="caption" color="textSecondary">
         {t('reason.caveat')}
       </Text>

@@ -3,11 +3,10 @@ import { NoticeCard } from '../../../components/NoticeCard';
 import type { Baby } from '../../../domain/baby/baby';
 import { getOffsetMs, getZoneCity } from '../../../domain/time/zonedTime';
 import { useBaby, useBabySelector } from '../../../hooks/useBaby';
-import { useRequest } from '../../../hooks/useRequest';
+import { useBabyUpdate } from '../../../hooks/useBabyUpdate';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { dismissNotice, selectIsNoticeDismissed } from '../../../store/account/accountSlice';
 import { selectIsOwner } from '../../../store/babies/babySelectors';
-import { updateBaby } from '../../../store/babies/babyThunks';
 import { selectDeviceLocale, selectNow } from '../../../store/runtime/runtimeSlice';
 import { useTextContext } from '../textContext';
 import { defineNotice } from './notice';
@@ -16,13 +15,13 @@ const getNoticeId = (baby: Baby, deviceZone: string) => `timeZone:${baby.id}:${b
 
 function TimeZoneCard({ subject: deviceZone }: { subject: string }) {
   const { t, now, formatTime } = useTextContext();
-  const { runRequest, errorMessage } = useRequest();
+  const { saveChanges, errorMessage } = useBabyUpdate();
   const dispatch = useAppDispatch();
   const baby = useBaby();
   const isOwner = useBabySelector(selectIsOwner);
   const switchAction = {
     label: t('today.notice.timeZone.action', { city: getZoneCity(deviceZone) }),
-    onPress: () => runRequest(() => dispatch(updateBaby(baby.id, { timeZone: deviceZone }))),
+    onPress: () => saveChanges({ timeZone: deviceZone }),
   };
 
   return (

@@ -1,0 +1,91 @@
+import { createPlanInput } from '../../../tests/support/fixtures';
+
+const classifyLog = (sleeps, now = 'tomorrow 12:00') => createPlanInput({ sleeps, now }).sleeps;
+
+it.each([
+  ['an afternoon sleep', [['13:00', '14:00']], ['nap']],
+  ['a sleep from 30 minutes before the bed window', [['18:00', 'tomorrow 06:30']], ['night']],
+  ['an earlier sleep that runs past the bed window', [['17:30', '23:00']], ['night']],
+  [
+    'a short evening sleep before bed',
+    [
+      ['18:10', '18:35'],
+      ['20:30', 'tomorrow 07:00'],
+    ],
+    ['nap', 'night'],
+  ],
+  [
+    'a false start',
+    [
+      ['19:00', '19:40'],
+      ['20:00', 'tomorrow 07:00'],
+    ],
+    ['night', 'night'],
+  ],
+  [
+    'a night with a waking',
+    [
+      ['yesterday 19:00', '02:00'],
+      ['02:10', '06:30'],
+    ],
+    ['night', 'night'],
+  ],
+  [
+    'a sleep resumed after wakeTime',
+    [
+      ['yesterday 19:00', '06:55'],
+      ['07:10', '08:00'],
+    ],
+    ['night', 'night'],
+  ],
+  [
+    'a sleep after an early morning wake',
+    [
+      ['yesterday 19:00', '05:05'],
+      ['06:45', '07:30'],
+    ],
+    ['night', 'nap'],
+  ],
+  [
+    'a sleep after a long night waking',
+    [
+      ['yesterday 19:00', '04:30'],
+      ['06:15', '07:30'],
+    ],
+    ['night', 'night'],
+  ],
+  [
+    'a sleep after a confirmed morning wake',
+    [
+      ['yesterday 19:00', '04:30', { isMorningWake: true }],
+      ['06:15', '07:30'],
+    ],
+    ['night', 'nap'],
+  ],
+  ['an overridden kind', [['13:00', '14:00', { kind: 'night', isKindOverridden: true }]], ['night']],
+])('classifies %s', (_description, sleeps, expectedKinds) => {
+  expect(classifyLog(sleeps).map(({ kind }) => kind)).toEqual(expectedKinds);
+});
+
+it.each([
+  ['14:00', '19:00', false],
+  ['14:00', '19:01', true],
+  ['14:00', 'tomorrow 00:30', true],
+  ['17:30', '23:00', false],
+  ['19:00', 'tomorrow 10:00', false],
+  ['19:00', 'tomorrow 10:01', true],
+])('gives a timer from %s, at %s, isForgotten %s', (start, now, expected) => {
+  expect(classifyLog([[start, null]], now)[0].isForgotten).toBe(expected);
+});
+
+it('treats an open sleep as forgotten once a later sleep is logged', () => {
+  expect(
+    classifyLog(
+      [
+        ['10:00', null],
+        ['12:00', '12:45'],
+      ],
+      '13:00',
+    )[0].isForgotten,
+  ).toBe(true);
+});

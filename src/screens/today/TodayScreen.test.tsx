@@ -1,0 +1,148 @@
+import { screen } from '@testing-library/react-native';
+
+import { createBaby, createSleep, parseTime } from '../../../tests/support/fixtures';
+import { advanceTo, pressButton, pressControl, renderApp } from '../../../tests/support/renderApp';
+
+const lastNight = createSleep('yesterday 20:00', '07:00');
+const morning = [lastNight, createSleep('08:30', '09:25'), createSleep('11:06', '11:36')];
+const threeNaps = [
+  lastNight,
+  createSleep('09:00', '10:00'),
+  createSleep('12:00', '13:00'),
+  createSleep('15:00', '16:00'),
+];
+
+it.each([
+  ['the next nap', '12:48', morning, 'Next nap, 13:18, in 30 m'],
+  ['an overdue nap', '13:30', morning, 'Next nap, Nap time, planned for 13:18'],
+  ['a running nap', '13:52', [...morning, createSleep('13:18', null)], 'Sleeping for, 34 m, since 13:18'],
+  [
+    'a nap of 2 hours',
+    '15:18',
+    [...morning, createSleep('13:18', null)],
+    'Sleeping for, 2 h, Consider waking',
+  ],
+  ['bedtime', '17:00', threeNaps, 'Bedtime, 18:20, in 1 h 20 m'],
+  ['an overdue bedtime', '18:40', threeNaps, 'Bedtime, Bedtime now, planned for 18:20'],
+  ['night sleep', '03:14', [createSleep('yesterday 23:40', null)], 'Sleeping for, 3 h 34 m, since 23:40'],
+  ['a night waking', '02:12', [createSleep('yesterday 20:00', '02:00')], 'Night waking, 12 m, since 02:00'],
+])('headlines %s', async (_description, now, events, expectedLabel) => {
+  await renderApp({ now, events });
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeVisible();
+});
+
+it('explains the planned time', async () => {
+  await renderApp({ events: morning });
+
+  await pressButton('18 m earlier after a short nap');
+
+  expect(screen.getByText(/The last nap was under 40 minutes/)).toBeVisible();
+});
+
+describe('sleep button', () => {
+  it('starts a sleep', async () => {
+    await renderApp({ events: morning });
+
+    await pressButton('Start sleep Awake for 1 h 12 m');
+
+    expect(screen.getByRole('button', { name: 'Woke up Sleeping for 0 m' })).toBeVisible();
+  });
+
+  it('plays a haptic', async () => {
+    const { device } = await renderApp();
+
+    await pressButton(/^Start sleep/);
+
+    expect(device.hapticCount).toBe(1);
+  });
+
+  it('ends the sleep as a nap', async () => {
+    const services = await renderApp({ now: '13:00' });
+    await pressButton(/^Start sleep/);
+    await advanceTo(services, '14:00');
+
+    await pressButton(/^Woke up/);
+
+    expect(services.server.revisions.at(-1)).toMatchObject({
+      start: parseTime('13:00'),
+      end: parseTime('14:00'),
+      kind: 'nap',
+    });
+  });
+
+  it('ignores a second tap within 300 ms', async () => {
+    const services = await renderApp({ now: '13:00' });
+    await pressButton(/^Start sleep/);
+    await advanceTo(services, '13:00:00.300');
+
+    await pressButton(/^Woke up/);
+
+    expect(services.server.revisions).toMatchObject([{ end: null }]);
+  });
+
+  it('resumes the sleep on undo', async () => {
+    await renderApp({ events: [createSleep('12:00', null)] });
+    await pressButton(/^Woke up/);
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('button', { name: 'Woke up Sleeping for 48 m' })).toBeVisible();
+  });
+
+  it('keeps an unsent running sleep across a restart', async () => {
+    const services = await renderApp({ now: '10:00' });
+    services.events.writeRevision = () => new Promise(() => {});
+    await pressButton(/^Start sleep/);
+    await screen.unmount();
+    services.clock.setNow(parseTime('10:25'));
+
+    await renderApp(services);
+
+    expect(screen.getByRole('button', { name: 'Woke up Sleeping for 25 m' })).toBeVisible();
+  });
+});
+
+describe('notices', () => {
+  it('asks for the last wake when nothing is logged', async () => {
+    await renderApp();
+
+    expect(await screen.findByText('When did Mila last wake?')).toBeVisible();
+  });
+
+  it('plans the day from an early wake once it is confirmed', async () => {
+    await renderApp({ now: '06:15', events: [createSleep('yesterday 20:00', '04:30')] });
+
+    await pressButton('Yes, we’re up');
+
+    expect(screen.getByLabelText('Next nap, Nap time, planned for 06:10')).toBeVisible();
+  });
+
+  it('shows the bedtime that applies if an overdue nap is skipped', async () => {
+    await renderApp({ now: '12:45', babies: [createBaby({ ageWeeks: 70 })], events: [lastNight] });
+
+    expect(await screen.findByText(/If it’s skipped, bedtime is 18:00/)).toBeVisible();
+  });
+
+  it('switches the baby to the phone’s zone in one tap', async () => {
+    const { server } = await renderApp({ events: morning, locale: { timeZone: 'America/New_York' } });
+
+    await pressButton('Switch to New York time');
+
+    expect(server.babies.get('baby').timeZone).toBe('America/New_York');
+  });
+});
+
+it('runs a separate sleep for each twin', async () => {
+  await renderApp({
+    babies: [createBaby(), createBaby({ id: 'twin', name: 'Noah' })],
+    events: [createSleep('12:00', null)],
+  });
+  await pressButton(/Mila 20 weeks/);
+  await pressControl('radio', /Noah/);
+  await pressButton(/^Start sleep/);
+
+  await pressButton(/Noah 20 weeks/);
+
+  expect(screen.getAllByRole('radio', { name: /Sleeping for/ })).toHaveLength(2);
+});

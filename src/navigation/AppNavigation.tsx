@@ -26,9 +26,9 @@ export function AppNavigation() {
         <LogSheetProvider>
           <RootStack />
         </LogSheetProvider>
+        <NotificationRouter />
       </SheetProvider>
       <RevokedAccessDialog />
-      <NotificationRouter />
     </NavigationContainer>
   );
 }

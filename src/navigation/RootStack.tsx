@@ -64,10 +64,10 @@ export function RootStack() {
         </>
       )}
       {(stage === 'noBaby' || stage === 'ready') && (
-        <Stack.Group navigationKey={stage}>
-          <Stack.Screen name="JoinWithCode" component={JoinWithCodeScreen} />
+        <>
+          <Stack.Screen name="JoinWithCode" navigationKey={stage} component={JoinWithCodeScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-        </Stack.Group>
+        </>
       )}
     </Stack.Navigator>
   );

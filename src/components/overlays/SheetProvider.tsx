@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useCallback, useState, type PropsWithChildren } from 'react';
+import { createContext, use, useCallback, useState, type PropsWithChildren } from 'react';
 
 import { createRequiredContext } from '../../hooks/createRequiredContext';
 import { Column } from '../Layout';
@@ -10,6 +10,12 @@ type RegisterSheet = () => () => void;
 
 const [SheetRegistryContext, useSheetRegistry] = createRequiredContext<RegisterSheet>('SheetRegistryContext');
 export { useSheetRegistry };
+
+const IsSheetOpenContext = createContext(false);
+
+export function useIsSheetOpen(): boolean {
+  return use(IsSheetOpenContext);
+}
 
 /** Hosts sheets, and hides `children` from screen readers while one is open. */
 export function SheetProvider({ children }: PropsWithChildren) {
@@ -26,7 +32,7 @@ export function SheetProvider({ children }: PropsWithChildren) {
     <SheetRegistryContext value={registerSheet}>
       <BottomSheetModalProvider>
         <Column isFlexible collapsable={false} aria-hidden={openCount > 0}>
-          {children}
+          <IsSheetOpenContext value={openCount > 0}>{children}</IsSheetOpenContext>
         </Column>
       </BottomSheetModalProvider>
     </SheetRegistryContext>

@@ -7,12 +7,12 @@ import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/screen/Screen';
 import { StackHeader } from '../../components/screen/ScreenHeader';
 import { Text } from '../../components/Text';
-import { useServices } from '../../hooks/useServices';
 import { openTab, type ScreenProps } from '../../navigation/routes';
+import { useSignOut } from '../account/useSignOut';
 
 export function BabySetupScreen({ navigation }: ScreenProps<'BabySetup'>) {
   const { t } = useTranslation();
-  const { auth } = useServices();
+  const signOut = useSignOut();
   return (
     <Screen banner={<SkyBanner height={130} />}>
       <Column gap="xs">
@@ -31,7 +31,7 @@ export function BabySetupScreen({ navigation }: ScreenProps<'BabySetup'>) {
         onPress={() => navigation.navigate('JoinWithCode')}
       />
       <Row canWrap justify="space-evenly">
-        <Button label={t('common.signOut')} variant="text" onPress={auth.signOut} />
+        <Button label={t('common.signOut')} variant="text" onPress={signOut} />
         <Button
           label={t('common.deleteAccount')}
           variant="text"

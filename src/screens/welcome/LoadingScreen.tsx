@@ -4,17 +4,17 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/screen/Screen';
 import { Skeleton } from '../../components/Skeleton';
-import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/runtime/runtimeSlice';
+import { useSignOut } from '../account/useSignOut';
 
 /** Shown after the first sign-in on a device, until the server has said which babies the user has. */
 export function LoadingScreen() {
   const { t } = useTranslation();
-  const { auth } = useServices();
+  const signOut = useSignOut();
   const isOnline = useAppSelector(selectIsOnline);
   return (
-    <Screen footer={<Button label={t('common.signOut')} variant="text" onPress={auth.signOut} />}>
+    <Screen footer={<Button label={t('common.signOut')} variant="text" onPress={signOut} />}>
       {isOnline ? (
         <Skeleton heights={[56, 276, 120, 80]} />
       ) : (

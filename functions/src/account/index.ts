@@ -1,1 +1,1 @@
-export {};
+export { deleteAccount } from './deleteAccount';

@@ -1,11 +1,11 @@
-import { getMembershipId, type Baby } from '../../../src/domain/baby/baby';
+import type { Baby } from '../../../src/domain/baby/baby';
 import { createBabyInputSchema } from '../../../src/domain/baby/babySchema';
 import { getPremiumExpiry, TRIAL_DAYS, type Entitlement } from '../../../src/domain/premium/entitlement';
 import { DAY_MS } from '../../../src/domain/time/duration';
 import { defineCallable, type CallContext } from '../common/callable';
-import { getBabies, getEntitlements, getMemberships } from '../common/database';
+import { getBabies, getEntitlements } from '../common/database';
 import { runIdempotentTransaction } from '../common/idempotency';
-import { prepareMembership } from '../common/membership';
+import { getMembershipReference, prepareMembership } from '../common/membership';
 
 /** Starts the trial unless the account has already had one. */
 function applyTrial(current: Entitlement | undefined, { userId, now }: CallContext): Entitlement {
@@ -41,7 +41,7 @@ export const createBaby = defineCallable(createBabyInputSchema, (input, context)
     };
 
     transaction.create(babyReference, baby);
-    transaction.create(getMemberships().doc(getMembershipId(baby.id, userId)), membership);
+    transaction.create(getMembershipReference(baby.id, userId), membership);
     transaction.set(entitlementReference, entitlement, { merge: true });
     return baby;
   }),

@@ -1,1 +1,2 @@
 export { createBaby } from './createBaby';
+export { deleteBaby, purgeDeletedBaby } from './deleteBaby';

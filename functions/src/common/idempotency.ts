@@ -15,7 +15,11 @@ interface RequestRecord<T> {
 
 export const getRequests = <T = unknown>() => getCollection<RequestRecord<T>>('requests');
 
-/** Runs `update` at most once per `operation` and `requestId`. A retry gets the stored result. */
+/**
+ * Runs `update` at most once per `operation` and `requestId`. A retry gets the stored result.
+ * `operation` should include the id of its target: after a lost response, the client keeps its `requestId` even
+ * if the user picks another target.
+ */
 export function runIdempotentTransaction<T extends object | null>(
   operation: string,
   { userId, requestId, now }: CallContext,

@@ -2,8 +2,11 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { CallContext } from './callable';
 import { getMemberships, getUsers } from './database';
-import { MAX_BABIES_PER_ACCOUNT, type Membership } from '../../../src/domain/baby/baby';
+import { getMembershipId, MAX_BABIES_PER_ACCOUNT, type Membership } from '../../../src/domain/baby/baby';
 import { AppError } from '../../../src/domain/errors';
+
+export const getMembershipReference = (babyId: string, userId: string) =>
+  getMemberships().doc(getMembershipId(babyId, userId));
 
 /** Returns the caller's new membership without writing it, after checking their baby limit. */
 export async function prepareMembership(

@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import * as z from 'zod/mini';
 
+import { isBedWindowValid } from './bedWindow';
 import { FULL_TERM_DAYS } from '../age/age';
 import { addDays, type CalendarDate } from '../time/calendar';
 import { getCalendarDate, isValidTimeZone } from '../time/zonedTime';
@@ -39,8 +40,11 @@ const babyInputSchema = z.extend(birthDatesSchema, {
 
 export type BabyInput = z.infer<typeof babyInputSchema>;
 
-/** Returns the rules for a new baby, with the birth date limits that apply at `now` in the baby's zone. */
-export function createBabyInputSchema(now: number) {
+/**
+ * Returns the rules for a baby, with the birth date limits that apply at `now` in the baby's zone.
+ * `savedBirthDate` is exempt from those limits, because a baby grows past them.
+ */
+export function createBabyInputSchema(now: number, savedBirthDate?: CalendarDate) {
   return babyInputSchema.check(
     z.superRefine((input, context) => {
       if (!birthDatesSchema.safeParse(input).success) return;
@@ -48,14 +52,23 @@ export function createBabyInputSchema(now: number) {
       const addIssue = (field: keyof BabyInput, message: string) =>
         context.addIssue({ code: 'custom', path: [field], message });
 
-      const birthDateRange = getBirthDateRange(getCalendarDate(now, timeZone));
-      if (birthDate > birthDateRange.max) addIssue('birthDate', 'birthDateInFuture');
-      if (birthDate < birthDateRange.min) addIssue('birthDate', 'birthDateTooOld');
+      if (birthDate !== savedBirthDate) {
+        const birthDateRange = getBirthDateRange(getCalendarDate(now, timeZone));
+        if (birthDate > birthDateRange.max) addIssue('birthDate', 'birthDateInFuture');
+        if (birthDate < birthDateRange.min) addIssue('birthDate', 'birthDateTooOld');
+      }
 
       const dueDateRange = getDueDateRange(birthDate);
       if (dueDate !== null && (dueDate < dueDateRange.min || dueDate > dueDateRange.max)) {
         addIssue('dueDate', 'dueDateOutOfRange');
       }
     }),
+  );
+}
+
+/** Returns the rules for editing a baby, where the user also picks the bed window. */
+export function createBabyEditSchema(now: number, savedBirthDate: CalendarDate) {
+  return createBabyInputSchema(now, savedBirthDate).check(
+    z.refine<BabyInput>(isBedWindowValid, { path: ['bedWindowEnd'], error: 'bedWindowPastWakeTime' }),
   );
 }

@@ -1,5 +1,5 @@
 import { DEFAULT_DAY_SETTINGS, type DaySettings } from './baby';
-import { parseClockTime, toClockTime, type ClockTime } from '../time/calendar';
+import { parseClockTime, toClockTime, wrapMinuteOfDay, type ClockTime } from '../time/calendar';
 
 const MAX_TOLERATED_SHIFT_MINUTES = 60;
 const ROUNDING_MINUTES = 15;
@@ -16,4 +16,11 @@ export function suggestBedWindow(wakeTime: ClockTime): BedWindow | null {
     bedWindowStart: shiftTime(DEFAULT_DAY_SETTINGS.bedWindowStart),
     bedWindowEnd: shiftTime(DEFAULT_DAY_SETTINGS.bedWindowEnd),
   };
+}
+
+/** A bed window may cross midnight, but not the wake time. */
+export function isBedWindowValid({ wakeTime, bedWindowStart, bedWindowEnd }: DaySettings): boolean {
+  const getMinutesAfterWake = (time: ClockTime) =>
+    wrapMinuteOfDay(parseClockTime(time) - parseClockTime(wakeTime));
+  return getMinutesAfterWake(bedWindowStart) <= getMinutesAfterWake(bedWindowEnd);
 }

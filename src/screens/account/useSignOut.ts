@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmation } from '../../components/overlays/DialogProvider';
-import { useServices } from '../../hooks/useServices';
 import { useAppStore } from '../../hooks/useStore';
+import { signOut } from '../../store/account/accountThunks';
 import { selectOutboxEntries } from '../../store/events/eventSelectors';
-import { unregisterDevice } from '../../store/notifications/unregisterDevice';
 
 /** Returns a function that signs out, after a warning if the outbox has entries. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
-  const { auth } = useServices();
   const requestConfirmation = useConfirmation();
   const store = useAppStore();
 
@@ -23,9 +21,6 @@ export function useSignOut(): () => Promise<void> {
         confirmLabel: t('account.signOut.confirm'),
         isDestructive: true,
       }));
-    if (!isConfirmed) return;
-    // The rules let only a signed-in user remove their push token.
-    await store.dispatch(unregisterDevice());
-    await auth.signOut();
+    if (isConfirmed) await store.dispatch(signOut());
   };
 }

@@ -1,6 +1,28 @@
-import type { SharingService } from './sharingService';
-import type { FirebaseClient } from '../firebase/firebaseClient';
+import { collection, query, where } from 'firebase/firestore';
 
-export function createFirebaseSharingService(_client: FirebaseClient): SharingService {
-  return {};
+import type { SharingService } from './sharingService';
+import { callFunction, type FirebaseClient } from '../firebase/firebaseClient';
+import { subscribeToQuery } from '../firebase/serverSnapshots';
+
+export function createFirebaseSharingService(client: FirebaseClient): SharingService {
+  const queryInvites = (babyId: string) =>
+    query(
+      collection(client.firestore, 'invites'),
+      where('babyId', '==', babyId),
+      where('usedBy', '==', null),
+      where('revoked', '==', false),
+    );
+
+  return {
+    subscribeToInvites: (babyId, observer) => subscribeToQuery(queryInvites(babyId), observer),
+    createInvite: (babyId, requestId) => callFunction(client, 'createInvite', { babyId, requestId }),
+    revokeInvite: ({ babyId, code }, requestId) =>
+      callFunction(client, 'revokeInvite', { babyId, code, requestId }),
+    joinWithCode: (code, requestId) => callFunction(client, 'joinWithCode', { code, requestId }),
+    revokeMember: ({ babyId, userId }, requestId) =>
+      callFunction(client, 'revokeMember', { babyId, memberId: userId, requestId }),
+    transferBaby: ({ babyId, userId }, requestId) =>
+      callFunction(client, 'transferBaby', { babyId, memberId: userId, requestId }),
+    leaveBaby: (babyId, requestId) => callFunction(client, 'leaveBaby', { babyId, requestId }),
+  };
 }

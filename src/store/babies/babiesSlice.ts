@@ -11,6 +11,8 @@ interface BabiesState {
   activeBabyId: string | null;
   /** Names of babies that the user lost access to and has not yet been told about. */
   revokedBabyNames: string[];
+  /** Babies that the user asked to leave or delete. Their removal is not reported as a revocation. */
+  expectedRemovalIds: string[];
 }
 
 const initialState: BabiesState = {
@@ -19,6 +21,7 @@ const initialState: BabiesState = {
   membersByBabyId: {},
   activeBabyId: null,
   revokedBabyNames: [],
+  expectedRemovalIds: [],
 };
 
 export const babiesSlice = createSlice({
@@ -39,13 +42,22 @@ export const babiesSlice = createSlice({
       const { babyId, members } = payload;
       if (!isEqual(state.membersByBabyId[babyId], members)) state.membersByBabyId[babyId] = members;
     },
+    addExpectedRemovals(state, { payload: babyIds }: PayloadAction<string[]>) {
+      state.expectedRemovalIds.push(...babyIds);
+    },
+    cancelExpectedRemovals(state, { payload: babyIds }: PayloadAction<string[]>) {
+      state.expectedRemovalIds = state.expectedRemovalIds.filter((id) => !babyIds.includes(id));
+    },
     /** Wipes a baby from this device. Every slice that holds data per baby handles this action. */
     removeBaby(state, { payload }: PayloadAction<{ babyId: string; isRevoked: boolean }>) {
-      const baby = state.babiesById[payload.babyId];
-      if (baby && payload.isRevoked) state.revokedBabyNames.push(baby.name);
-      delete state.babiesById[payload.babyId];
-      delete state.membersByBabyId[payload.babyId];
-      state.memberBabyIds &&= state.memberBabyIds.filter((babyId) => babyId !== payload.babyId);
+      const { babyId, isRevoked } = payload;
+      const baby = state.babiesById[babyId];
+      if (baby && isRevoked && !state.expectedRemovalIds.includes(babyId))
+        state.revokedBabyNames.push(baby.name);
+      delete state.babiesById[babyId];
+      delete state.membersByBabyId[babyId];
+      state.memberBabyIds &&= state.memberBabyIds.filter((id) => id !== babyId);
+      state.expectedRemovalIds = state.expectedRemovalIds.filter((id) => id !== babyId);
     },
     clearRevokedBabyNames(state) {
       state.revokedBabyNames = [];
@@ -61,6 +73,8 @@ export const {
   receiveBaby,
   applyBabyChanges,
   receiveMembers,
+  addExpectedRemovals,
+  cancelExpectedRemovals,
   removeBaby,
   clearRevokedBabyNames,
   setActiveBaby,

@@ -21,6 +21,8 @@ export function selectHasNoBaby(state: RootState): boolean {
   return state.babies.memberBabyIds?.length === 0 && selectBabies(state).length === 0;
 }
 
+export const selectRevokedBabyNames = (state: RootState) => state.babies.revokedBabyNames;
+
 export function selectMembers(state: RootState, baby: Baby): Membership[] {
   return state.babies.membersByBabyId[baby.id] ?? NO_MEMBERS;
 }
@@ -28,6 +30,10 @@ export function selectMembers(state: RootState, baby: Baby): Membership[] {
 export function selectIsOwner(state: RootState, baby: Baby): boolean {
   return baby.ownerId === selectUserId(state);
 }
+
+export const selectOwnedBabies = createSelector([selectBabies, selectUserId], (babies, userId) =>
+  babies.filter((baby) => baby.ownerId === userId),
+);
 
 /** Returns the calendar date in the baby's zone. */
 export function selectToday(state: RootState, baby: Baby): string {

@@ -1,8 +1,16 @@
 import type { Baby, BabyProfile } from '../../domain/baby/baby';
 import type { BabyInput } from '../../domain/baby/babySchema';
+import { getErrorCode } from '../../domain/errors';
 import { requireConnection } from '../runtime/runtimeThunks';
 import type { AppThunk } from '../types';
-import { applyBabyChanges, receiveBaby, setActiveBaby } from './babiesSlice';
+import {
+  addExpectedRemovals,
+  applyBabyChanges,
+  cancelExpectedRemovals,
+  receiveBaby,
+  removeBaby,
+  setActiveBaby,
+} from './babiesSlice';
 
 /** `requestId` must stay the same when the user retries, so that a lost response creates no second baby. */
 export function createBaby(input: BabyInput, requestId: string): AppThunk<Promise<Baby>> {
@@ -20,5 +28,28 @@ export function updateBaby(babyId: string, changes: Partial<BabyProfile>): AppTh
     dispatch(requireConnection());
     await services.babies.updateBaby(babyId, changes);
     dispatch(applyBabyChanges({ babyId, changes }));
+  };
+}
+
+/** Sends a request that ends the user's own access to `babyIds`. The membership snapshot can precede its response. */
+export function requestRemoval(babyIds: string[], sendRequest: () => Promise<void>): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(requireConnection());
+    dispatch(addExpectedRemovals(babyIds));
+    try {
+      await sendRequest();
+    } catch (error) {
+      const code = getErrorCode(error);
+      const mayHaveSucceeded = code === 'offline' || code === 'unknown';
+      if (!mayHaveSucceeded) dispatch(cancelExpectedRemovals(babyIds));
+      throw error;
+    }
+  };
+}
+
+export function deleteBaby(babyId: string, requestId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { account }) => {
+    await dispatch(requestRemoval([babyId], () => account.deleteBaby(babyId, requestId)));
+    dispatch(removeBaby({ babyId, isRevoked: false }));
   };
 }

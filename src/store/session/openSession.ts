@@ -3,6 +3,7 @@ import { once } from 'es-toolkit/function';
 import type { SessionUser } from '../../domain/account/user';
 import type { Services } from '../../services/services';
 import { createAppStore } from '../createAppStore';
+import { startSignedOutCleanup } from '../notifications/signedOutCleanup';
 import { startPersistence } from '../persistence/startPersistence';
 import { startRuntime } from '../runtime/startRuntime';
 import type { AppStore } from '../types';
@@ -17,16 +18,18 @@ export interface Session {
 
 /**
  * Loads the user's stored state, without waiting for the network, and starts syncing.
- * Two open sessions of one user overwrite each other's rows; `acquireSession` shares one.
+ * A user must have one open session at most, because a second would overwrite the first one's outbox row.
  */
 export async function openSession(services: Services, user: SessionUser | null): Promise<Session> {
   const store = createAppStore(services, user);
   const stopPersistence = await startPersistence(store, services, user?.id ?? null);
   const stopRuntime = startRuntime(store, services);
-  const stopProcesses = user && startSessionProcesses({ store, services, userId: user.id });
+  const stopProcesses = user
+    ? startSessionProcesses({ store, services, userId: user.id })
+    : startSignedOutCleanup(store, services);
 
   const close = once(() => {
-    stopProcesses?.();
+    stopProcesses();
     stopRuntime();
     return stopPersistence();
   });

@@ -1,8 +1,7 @@
 import { noop } from 'es-toolkit/function';
 
-import type { Session } from './openSession';
+import { openSession, type Session } from './openSession';
 import { readStoredUser, removeUserData, writeStoredUser } from './sessionStorage';
-import { acquireSession, type SharedSession } from './sharedSession';
 import type { SessionUser } from '../../domain/account/user';
 import type { Services } from '../../services/services';
 import { selectOutboxEntries } from '../events/eventSelectors';
@@ -14,7 +13,7 @@ import { selectHasStorageFailure } from '../runtime/runtimeSlice';
  */
 export function startSessions(services: Services, listener: (session: Session) => void): () => Promise<void> {
   const { auth, storage } = services;
-  let session: SharedSession | undefined;
+  let session: Session | undefined;
 
   async function endSession({ user, store, close }: Session) {
     await close();
@@ -31,7 +30,7 @@ export function startSessions(services: Services, listener: (session: Session) =
     // A storage failure must not block signing in or out.
     if (session) await endSession(session).catch(noop);
     await writeStoredUser(storage, user).catch(noop);
-    session = await acquireSession(services, user);
+    session = await openSession(services, user);
     listener(session);
   }
 
@@ -43,6 +42,6 @@ export function startSessions(services: Services, listener: (session: Session) =
   return async () => {
     unsubscribe();
     await transitions;
-    await session?.release();
+    await session?.close();
   };
 }

@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit/array';
+
 import type { SleepContent, SleepEvent } from './event';
 import { MAX_MERGED_NOTE_LENGTH } from './eventSchema';
 import { pickSleepContent, type CombinedSleep } from './sleep';
@@ -12,9 +14,11 @@ export function areSleepsOverlapping(first: SleepContent, second: SleepContent):
   return getOverlapMinutes(toInterval(first), toInterval(second)) > 0;
 }
 
+/** Skips the lines of `second` that `first` has, because both may come from merges of the same sleep. */
 function mergeNotes(first: string | null, second: string | null): string | null {
   if (first === null || second === null) return first ?? second;
-  return first.includes(second) ? first : `${first}\n${second}`.slice(0, MAX_MERGED_NOTE_LENGTH);
+  const newLines = difference(second.split('\n'), first.split('\n'));
+  return [first, ...newLines].join('\n').slice(0, MAX_MERGED_NOTE_LENGTH);
 }
 
 /** Returns the union of two sleeps with both notes. The result is open only when both are open. */
@@ -36,13 +40,21 @@ function isSameSleep(earlier: SleepContent, later: SleepContent): boolean {
   return areBothFinished || getMinutesBetween(earlier.start, later.start) <= DUPLICATE_START_MINUTES;
 }
 
+/** Searches back to the last finished sleep: a separate open one can start between two that overlap. */
+function findSameSleepIndex(sleeps: readonly CombinedSleep[], event: SleepEvent): number {
+  const index = sleeps.findLastIndex((sleep) => sleep.end !== null || isSameSleep(sleep, event));
+  const candidate = sleeps[index];
+  return candidate && isSameSleep(candidate, event) ? index : -1;
+}
+
 /** Combines the events that describe one sleep. `events` must be sorted by start and have no tombstones. */
 export function combineSleeps(events: readonly SleepEvent[]): CombinedSleep[] {
   const sleeps: CombinedSleep[] = [];
   for (const event of events) {
-    const previous = sleeps.at(-1);
-    if (previous && isSameSleep(previous, event)) {
-      sleeps[sleeps.length - 1] = {
+    const index = findSameSleepIndex(sleeps, event);
+    const previous = sleeps[index];
+    if (previous) {
+      sleeps[index] = {
         ...mergeSleepContents(previous, event),
         id: event.id < previous.id ? event.id : previous.id,
         sourceEvents: [...previous.sourceEvents, event],

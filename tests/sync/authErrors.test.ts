@@ -1,0 +1,8 @@
+import errors from '../../src/i18n/en/errors.json';
+import { toAppError } from '../../src/services/firebase/firebaseErrors';
+
+it('explains production Auth’s invalid-credential as a wrong password or address', () => {
+  const { code } = toAppError({ code: 'auth/invalid-credential' });
+
+  expect(errors[code]).toBe('Wrong password or e-mail');
+});

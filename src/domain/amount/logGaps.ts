@@ -1,10 +1,18 @@
 import type { AgeRule } from '../age/ageRule';
+import type { ScheduleSettings } from '../baby/baby';
 import type { ClassifiedSleep } from '../events/sleep';
+import { getTypicalDay } from '../growth/typicalDay';
 import type { PlanInput } from '../schedule/planContext';
 import { getScheduleDay, getScheduleDayAt } from '../schedule/scheduleDay';
 import { isUnloggedSleepLikely } from '../schedule/sleepBlocks';
 import { addDays } from '../time/calendar';
-import { getMinutesBetween, getOverlapMinutes, type Interval } from '../time/duration';
+import {
+  addMinutes,
+  floorToMinute,
+  getMinutesBetween,
+  getOverlapMinutes,
+  type Interval,
+} from '../time/duration';
 
 /** Twice a toddler's `wakeWindowMax` is the whole day, so the excess over `wakeWindowMax` is capped too. */
 const MAX_EXCESS_MINUTES = 180;
@@ -13,6 +21,7 @@ const MAX_OPEN_EXCESS_MINUTES = 60;
 /** Limits on awake time between `bedWindowEnd` and the next `wakeTime`. */
 const MAX_NIGHT_AWAKE_MINUTES = 120;
 const MAX_CONFIRMED_NIGHT_AWAKE_MINUTES = 300;
+const NIGHT_WAKING_MINUTES = 20;
 
 /** Time after a sleep that may contain a sleep that nobody logged. */
 export interface LogGap extends Interval {
@@ -20,10 +29,10 @@ export interface LogGap extends Interval {
   isConfirmable: boolean;
 }
 
-function getNightMinutes({ settings }: PlanInput, gap: Interval): number {
-  const day = getScheduleDayAt(settings, gap.start);
-  const nextDay = getScheduleDay(settings, addDays(day.date, 1));
-  return getOverlapMinutes(gap, { start: day.bedWindowEnd, end: nextDay.wakeTime });
+/** Returns the time from `bedWindowEnd` to `wakeTime` that follows or contains `instant`. */
+function getCoreNight(settings: ScheduleSettings, instant: number): Interval {
+  const day = getScheduleDayAt(settings, instant);
+  return { start: day.bedWindowEnd, end: getScheduleDay(settings, addDays(day.date, 1)).wakeTime };
 }
 
 function findGapAfter(
@@ -37,7 +46,7 @@ function findGapAfter(
   const minutes = getMinutesBetween(gap.start, gap.end);
   if (minutes <= MAX_NIGHT_AWAKE_MINUTES) return null;
 
-  const nightMinutes = getNightMinutes(input, gap);
+  const nightMinutes = getOverlapMinutes(gap, getCoreNight(input.settings, gap.start));
   const isConfirmable = nightMinutes <= MAX_CONFIRMED_NIGHT_AWAKE_MINUTES;
   if (isConfirmable && sleep.isAwakeGapConfirmed) return null;
   const isSuspect =
@@ -52,4 +61,17 @@ export function findLogGaps(input: PlanInput, interval: Interval, rule: AgeRule)
   return input.sleeps
     .flatMap((sleep, index) => findGapAfter(input, rule, sleep, input.sleeps[index + 1]) ?? [])
     .filter((gap) => getOverlapMinutes(gap, interval) > 0);
+}
+
+/** Returns likely times for the sleep that is missing from `gap`, to prefill the form. */
+export function suggestGapSleep(settings: ScheduleSettings, gap: Interval, rule: AgeRule): Interval {
+  const [gapStart, gapEnd] = [floorToMinute(gap.start), floorToMinute(gap.end)];
+  const latestEnd = addMinutes(gapEnd, -NIGHT_WAKING_MINUTES);
+  const night = getCoreNight(settings, gapStart);
+  if (getOverlapMinutes(gap, night) > MAX_NIGHT_AWAKE_MINUTES) {
+    const earliestStart = addMinutes(gapStart, NIGHT_WAKING_MINUTES);
+    return { start: Math.max(earliestStart, night.start), end: Math.min(latestEnd, night.end) };
+  }
+  const start = addMinutes(gapStart, rule.wakeWindowMin);
+  return { start, end: Math.min(latestEnd, addMinutes(start, getTypicalDay(rule).napMinutes)) };
 }

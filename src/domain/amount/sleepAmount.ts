@@ -5,6 +5,9 @@ import type { AgeRule } from '../age/ageRule';
 import { createPlanContext, type PlanInput } from '../schedule/planContext';
 import { DAY_MS, type Interval } from '../time/duration';
 
+/** The AASM gives no figure under 4 months. */
+const AASM_MIN_WEEKS = 17;
+
 /** `incomplete` replaces `under` when the log may be missing sleep. */
 export type AmountStatus = 'incomplete' | 'under' | 'onTarget' | 'over';
 
@@ -20,6 +23,14 @@ export interface SleepAmount extends SleepTotals {
 export function compareWithTarget(totalMinutes: number, rule: AgeRule): Exclude<AmountStatus, 'incomplete'> {
   if (totalMinutes < rule.totalSleepMinH * 60) return 'under';
   return totalMinutes > rule.totalSleepMaxH * 60 ? 'over' : 'onTarget';
+}
+
+export function getMinutesOffTarget(totalMinutes: number, rule: AgeRule): number {
+  return Math.max(0, rule.totalSleepMinH * 60 - totalMinutes, totalMinutes - rule.totalSleepMaxH * 60);
+}
+
+export function getTargetSource(rule: AgeRule): 'who' | 'aasm' {
+  return rule.minWeeks < AASM_MIN_WEEKS ? 'who' : 'aasm';
 }
 
 /** Compares the sleep inside `interval` with the target of `rule`. */

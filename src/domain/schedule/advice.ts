@@ -1,15 +1,25 @@
 import { createProjectionContext } from './dayPlan';
 import { createPlanContext, type PlanContext, type PlanInput, type SleepState } from './planContext';
 import type { ScheduleDay } from './scheduleDay';
-import { getAge } from '../age/age';
+import { getAge, type Age } from '../age/age';
 import { isNewbornRule, type AgeRule } from '../age/ageRule';
 import { findRunningSleep } from '../events/sleep';
 import { addMinutes, getMinutesBetween, type Interval } from '../time/duration';
 
 const FEEDING_GUIDANCE_MAX_WEEKS = 4;
 const FEEDING_GUIDANCE_SLEEP_MINUTES = 4 * 60;
+/** A newborn's night ends this long before `wakeTime`, so that a feed at dawn gets no countdown. */
+const NEWBORN_MORNING_LEAD_MINUTES = 60;
 
 export type AdvicePhase = 'unknown' | 'asleep' | 'night' | 'before' | 'during' | 'past';
+
+/** `preterm` lasts until the due date, `firstWeeks` until 4 weeks and `newborn` until 13 weeks. */
+export type AgeGroup = 'preterm' | 'firstWeeks' | 'newborn' | 'older';
+
+export interface WindowRange {
+  minMinutes: number;
+  maxMinutes: number;
+}
 
 /** A range for the next sleep: the schedule of a newborn, and of an older baby on the free tier. */
 export interface Advice {
@@ -18,26 +28,46 @@ export interface Advice {
   rule: AgeRule;
   state: SleepState;
   phase: AdvicePhase;
+  ageGroup: AgeGroup;
+  /** The awake time behind `range`. It differs from the window of `rule` only in personalized mode. */
+  wakeWindow: WindowRange;
   /** Null unless the baby is known to be awake. */
   range: Interval | null;
   shouldShowFeedingGuidance: boolean;
 }
 
-function getRange(context: PlanContext): Interval | null {
-  const { state, day, rule } = context;
-  if (state.type !== 'awake' && state.type !== 'nightWaking') return null;
-  const { minMinutes, maxMinutes } = createProjectionContext(context, day).model.getWindowRange(state.since);
-  const range = { start: addMinutes(state.since, minMinutes), end: addMinutes(state.since, maxMinutes) };
+function getAgeGroup(age: Age, rule: AgeRule): AgeGroup {
+  if (age.isBeforeDueDate) return 'preterm';
+  if (age.weeks < FEEDING_GUIDANCE_MAX_WEEKS) return 'firstWeeks';
+  return isNewbornRule(rule) ? 'newborn' : 'older';
+}
+
+function getRange(
+  { day, rule }: PlanContext,
+  wake: number,
+  { minMinutes, maxMinutes }: WindowRange,
+): Interval {
+  const range = { start: addMinutes(wake, minMinutes), end: addMinutes(wake, maxMinutes) };
   if (isNewbornRule(rule) || range.end <= day.bedWindowEnd) return range;
   // From 13 weeks the range keeps its length but never ends after the bed window.
-  const start = Math.max(state.since, addMinutes(day.bedWindowEnd, minMinutes - maxMinutes));
+  const start = Math.max(wake, addMinutes(day.bedWindowEnd, minMinutes - maxMinutes));
   return { start, end: Math.max(start, day.bedWindowEnd) };
+}
+
+function getNextSleep(context: PlanContext): Pick<Advice, 'wakeWindow' | 'range'> {
+  const { state, day, rule } = context;
+  if (state.type !== 'awake' && state.type !== 'nightWaking')
+    return { wakeWindow: { minMinutes: rule.wakeWindowMin, maxMinutes: rule.wakeWindowMax }, range: null };
+  const wakeWindow = createProjectionContext(context, day).model.getWindowRange(state.since);
+  return { wakeWindow, range: getRange(context, state.since, wakeWindow) };
 }
 
 function isNight({ state, day, rule, now }: PlanContext): boolean {
   if (now >= day.bedWindowEnd) return true;
+  if (!isNewbornRule(rule)) return state.type === 'nightWaking';
+  const isBeforeMorning = getMinutesBetween(now, day.wakeTime) > NEWBORN_MORNING_LEAD_MINUTES;
   // Newborns have no fixed bedtime, so their evening wakes get a range until the bed window ends.
-  return state.type === 'nightWaking' && (!isNewbornRule(rule) || state.since < day.start);
+  return isBeforeMorning || (state.type === 'nightWaking' && state.since < day.start);
 }
 
 function getPhase(context: PlanContext, range: Interval | null): AdvicePhase {
@@ -49,21 +79,30 @@ function getPhase(context: PlanContext, range: Interval | null): AdvicePhase {
   return now <= range.end ? 'during' : 'past';
 }
 
+/** A newborn's long nap that reaches the evening may be the start of the night, so waking is not suggested. */
+function getState({ state, day, rule, now }: PlanContext): SleepState {
+  const isNewbornEvening = isNewbornRule(rule) && now >= day.earliestBedtime;
+  return state.type === 'napping' && isNewbornEvening ? { ...state, shouldConsiderWaking: false } : state;
+}
+
 export function buildAdvice(input: PlanInput): Advice {
   const context = createPlanContext(input);
-  const { settings, sleeps, day, rule, state, now } = context;
-  const range = getRange(context);
+  const { settings, sleeps, day, rule, now } = context;
+  const age = getAge(settings, day.date);
+  const { wakeWindow, range } = getNextSleep(context);
   const runningSleep = findRunningSleep(sleeps);
   const shouldShowFeedingGuidance =
     runningSleep !== undefined &&
     getMinutesBetween(runningSleep.start, now) >= FEEDING_GUIDANCE_SLEEP_MINUTES &&
-    getAge(settings, day.date).weeks < FEEDING_GUIDANCE_MAX_WEEKS;
+    age.weeks < FEEDING_GUIDANCE_MAX_WEEKS;
   return {
     type: 'advice',
     day,
     rule,
-    state,
+    state: getState(context),
     phase: getPhase(context, range),
+    ageGroup: getAgeGroup(age, rule),
+    wakeWindow,
     range,
     shouldShowFeedingGuidance,
   };

@@ -1,30 +1,18 @@
 import { useState } from 'react';
 
 import { getAdviceContent } from './adviceContent';
-import { Sheet } from '../../components/overlays/Sheet';
-import { Text } from '../../components/Text';
+import { AdviceSheet } from './AdviceSheet';
 import type { Advice } from '../../domain/schedule/advice';
 import { HeroCard } from '../today/hero/HeroCard';
 import { useTextContext } from '../today/textContext';
 
 export function AdviceHero({ advice }: { advice: Advice }) {
   const context = useTextContext();
-  const { t, formatDuration } = context;
-  const [isDetailOpen, setIsDetailOpen] = useState(false);
-  const { wakeWindowMin, wakeWindowMax } = advice.rule;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <HeroCard {...getAdviceContent(advice, context)} onFooterPress={() => setIsDetailOpen(true)} />
-      {isDetailOpen && (
-        <Sheet title={t('advice.why.title')} onRequestClose={() => setIsDetailOpen(false)}>
-          <Text>
-            {t('advice.why.detail', {
-              min: formatDuration(wakeWindowMin),
-              max: formatDuration(wakeWindowMax),
-            })}
-          </Text>
-        </Sheet>
-      )}
+      <HeroCard {...getAdviceContent(advice, context)} onFooterPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && <AdviceSheet advice={advice} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -1,51 +1,83 @@
+import { getAdviceTopic } from './adviceTopic';
 import type { Advice } from '../../domain/schedule/advice';
 import { addMinutes, getMinutesBetween, type Interval } from '../../domain/time/duration';
+import { formatWakeWindow } from '../growth/useStageText';
 import { getElapsedContent } from '../today/hero/elapsedContent';
 import type { HeroContent } from '../today/hero/HeroCard';
 import type { TextContext } from '../today/textContext';
 
-const ARC_MARGIN_MINUTES = 15;
+/** The arc continues past the range by this share of the time up to the range's end. */
+const ARC_MARGIN_RATIO = 0.17;
 
-function getRangeContent(
-  phase: 'before' | 'during' | 'past',
-  range: Interval,
-  wake: number,
-  context: TextContext,
-): HeroContent {
+type Headline = Omit<HeroContent, 'footer'>;
+
+function getRangeHeadline(advice: Advice, range: Interval, wake: number, context: TextContext): Headline {
   const { t, now, formatTime, formatTimeRange, formatDuration } = context;
+  const { phase, ageGroup, day } = advice;
+  const isNap = ageGroup !== 'older' && range.start < day.earliestBedtime;
+  const lastInstant = Math.max(range.end, now);
+  const countdown = t('advice.pill.before', {
+    duration: formatDuration(getMinutesBetween(now, range.start)),
+  });
   return {
-    label: t('advice.label.nextNap'),
+    label: t(phase === 'past' ? 'advice.label.past' : `advice.label.${isNap ? 'nextNap' : 'nextSleep'}`),
     headline: formatTimeRange(range),
     pill: {
-      text: t(`advice.pill.${phase}`, { duration: formatDuration(getMinutesBetween(now, range.start)) }),
+      text: phase === 'during' || phase === 'past' ? t(`advice.pill.${phase}`) : countdown,
       isAccented: true,
     },
-    footer: t(`advice.footer.${phase}`),
     arc: {
-      span: { start: wake, end: addMinutes(Math.max(range.end, now), ARC_MARGIN_MINUTES) },
+      span: {
+        start: wake,
+        end: addMinutes(lastInstant, getMinutesBetween(wake, lastInstant) * ARC_MARGIN_RATIO),
+      },
       now,
-      segments: [{ ...range, emphasis: 'next' }],
+      segments: [{ ...range, emphasis: phase === 'past' ? 'later' : 'next' }],
       startLabel: formatTime(wake),
-      endLabel: t('common.sleepKind.nap'),
+      endLabel: t(isNap ? 'common.sleepKind.nap' : 'common.eventType.sleep'),
       endIcon: 'sleep',
     },
   };
 }
 
-export function getAdviceContent({ state, phase, range, rule }: Advice, context: TextContext): HeroContent {
-  const { t } = context;
-  const footer = t(`advice.footer.${phase}`);
-  if (state.type === 'unknown' || phase === 'unknown') {
+function getUnknownHeadline({ phase, rule }: Advice, { t }: TextContext): Headline {
+  if (phase === 'night') {
     return {
-      label: t('advice.label.usualWindow'),
-      headline: t('format.minutes', { minutes: `${rule.wakeWindowMin}–${rule.wakeWindowMax}` }),
-      pill: { text: t('advice.pill.unknown'), isAccented: false },
-      footer,
+      label: t('advice.label.night'),
+      headline: t('advice.nightHeadline'),
+      pill: { text: t('advice.pill.night'), isAccented: false },
     };
   }
-  if (phase === 'asleep' || range === null)
-    return { ...getElapsedContent(t('today.hero.label.sleeping'), state.since, context), footer };
-  if (phase === 'night')
-    return { ...getElapsedContent(t('today.hero.label.nightWaking'), state.since, context), footer };
-  return getRangeContent(phase, range, state.since, context);
+  return {
+    label: t('advice.label.usualWindow'),
+    headline: formatWakeWindow(rule, t),
+    pill: { text: t('advice.pill.unknown'), isAccented: false },
+  };
+}
+
+function getHeadline(advice: Advice, context: TextContext): Headline {
+  const { t } = context;
+  const { state, phase, range, ageGroup } = advice;
+  if (state.type === 'unknown') return getUnknownHeadline(advice, context);
+  if (range === null) {
+    const headline = getElapsedContent(t('today.hero.label.sleeping'), state.since, context);
+    const isLongNap = state.type === 'napping' && state.shouldConsiderWaking;
+    return isLongNap
+      ? { ...headline, pill: { text: t('today.hero.considerWaking'), isAccented: true } }
+      : headline;
+  }
+  if (phase !== 'night') return getRangeHeadline(advice, range, state.since, context);
+  if (state.type === 'nightWaking')
+    return getElapsedContent(t('today.hero.label.nightWaking'), state.since, context);
+  const headline = getElapsedContent(t('advice.label.awake'), state.since, context);
+  return ageGroup === 'older'
+    ? { ...headline, pill: { text: t('today.hero.bedtimeNow'), isAccented: true } }
+    : headline;
+}
+
+export function getAdviceContent(advice: Advice, context: TextContext): HeroContent {
+  return {
+    ...getHeadline(advice, context),
+    footer: context.t(`advice.topic.${getAdviceTopic(advice)}.summary`),
+  };
 }

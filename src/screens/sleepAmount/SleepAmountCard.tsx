@@ -1,29 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
+import { STATUS_APPEARANCE } from './statusAppearance';
 import { TargetBar } from './TargetBar';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import type { IconTileProps } from '../../components/IconTile';
+import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import type { AmountStatus } from '../../domain/amount/sleepAmount';
 import { useBabySelector } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectSleepAmount } from '../../store/schedule/scheduleSelectors';
 
-const STATUS_APPEARANCE: Record<AmountStatus, Pick<IconTileProps, 'icon' | 'tone'>> = {
-  incomplete: { icon: 'progress-clock', tone: 'neutral' },
-  under: { icon: 'arrow-down', tone: 'notice' },
-  onTarget: { icon: 'check', tone: 'success' },
-  over: { icon: 'arrow-up', tone: 'notice' },
-};
-
 export function SleepAmountCard() {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const navigation = useAppNavigation();
-  const { totalMinutes, rule, status } = useBabySelector(selectSleepAmount);
+  const { totalMinutes, rule, status, isDaySleepHigh } = useBabySelector(selectSleepAmount);
   return (
     <Card onPress={() => navigation.navigate('SleepAmount')}>
       <Row canWrap gap="sm" justify="space-between">
@@ -36,6 +29,14 @@ export function SleepAmountCard() {
         <Badge label={t(`sleepAmount.status.${status}`)} {...STATUS_APPEARANCE[status]} />
       </Row>
       <TargetBar totalMinutes={totalMinutes} rule={rule} />
+      {isDaySleepHigh && (
+        <Row gap="sm">
+          <Icon name="sun-clock-outline" size={18} color="notice" />
+          <Text variant="captionStrong" color="notice">
+            {t('sleepAmount.daySleep.title')}
+          </Text>
+        </Row>
+      )}
     </Card>
   );
 }

@@ -4,40 +4,60 @@ import { StyleSheet, View } from 'react-native';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import type { AgeRule } from '../../domain/age/ageRule';
-import { applyOpacity } from '../../theme/colors';
+import { applyOpacity, type ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { radii } from '../../theme/tokens';
 
 const SCALE_MARGIN_HOURS = 4;
 
+interface TargetBarProps {
+  totalMinutes: number;
+  rule: AgeRule;
+}
+
+function toPercentage(hours: number, rule: AgeRule) {
+  return `${Math.min(100, (hours / (rule.totalSleepMaxH + SCALE_MARGIN_HOURS)) * 100)}%` as const;
+}
+
 /** The total sleep as a bar against the target range. */
-export function TargetBar({ totalMinutes, rule }: { totalMinutes: number; rule: AgeRule }) {
-  const { t } = useTranslation();
+export function TargetTrack({
+  totalMinutes,
+  rule,
+  color = 'primary',
+}: TargetBarProps & { color?: ColorName }) {
   const { colors } = useTheme();
-  const { totalSleepMinH: min, totalSleepMaxH: max } = rule;
-  const scaleHours = max + SCALE_MARGIN_HOURS;
-  const toPercentage = (hours: number) => `${Math.min(100, (hours / scaleHours) * 100)}%` as const;
   const targetStyle = {
-    left: toPercentage(min),
-    width: toPercentage(max - min),
+    left: toPercentage(rule.totalSleepMinH, rule),
+    width: toPercentage(rule.totalSleepMaxH - rule.totalSleepMinH, rule),
     backgroundColor: applyOpacity(colors.success, 0.14),
     borderColor: applyOpacity(colors.success, 0.45),
   };
+  return (
+    <Column justify="center" style={styles.bar}>
+      <View style={[styles.track, { width: '100%', backgroundColor: colors.muted }]} />
+      <View style={[styles.target, targetStyle]} />
+      <View
+        style={[
+          styles.track,
+          { width: toPercentage(totalMinutes / 60, rule), backgroundColor: colors[color] },
+        ]}
+      />
+    </Column>
+  );
+}
 
+/** A `TargetTrack` with the target written below its range. */
+export function TargetBar({ totalMinutes, rule }: TargetBarProps) {
+  const { t } = useTranslation();
+  const { totalSleepMinH: min, totalSleepMaxH: max } = rule;
   return (
     <Column gap="xs">
-      <Column justify="center" style={styles.bar}>
-        <View style={[styles.track, { width: '100%', backgroundColor: colors.muted }]} />
-        <View style={[styles.target, targetStyle]} />
-        <View
-          style={[styles.track, { width: toPercentage(totalMinutes / 60), backgroundColor: colors.primary }]}
-        />
-      </Column>
+      <TargetTrack totalMinutes={totalMinutes} rule={rule} />
       <Text
         variant="caption"
         color="textSecondary"
         align="center"
-        style={{ marginLeft: toPercentage(min - SCALE_MARGIN_HOURS) }}
+        style={{ marginLeft: toPercentage(min - SCALE_MARGIN_HOURS, rule) }}
       >
         {t('sleepAmount.target', { min, max })}
       </Text>

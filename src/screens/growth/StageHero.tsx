@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { DayShape } from './DayShape';
+import { STAGE_FACTS, useStageText } from './useStageText';
+import { NightSky } from '../../components/illustrations/NightSky';
+import { Waves } from '../../components/illustrations/Waves';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import type { AgeRule } from '../../domain/age/ageRule';
+import { useTheme } from '../../theme/theme';
+import { radii, spacing } from '../../theme/tokens';
+
+interface StageHeroProps {
+  label: string;
+  headline: string;
+  rule: AgeRule;
+}
+
+/** The shape and figures of a typical day under `rule`. */
+export function StageHero({ label, headline, rule }: StageHeroProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const facts = useStageText().formatFacts(rule);
+  return (
+    <NightSky style={styles.card}>
+      <Column gap="xl" style={styles.scene}>
+        <Waves height={36} />
+        <Column accessible gap="xs">
+          <Text variant="overline" color="onSkySecondary" align="center">
+            {label}
+          </Text>
+          <Text variant="title" color="onSky" align="center">
+            {headline}
+          </Text>
+        </Column>
+        <DayShape rule={rule} variant="sky" />
+      </Column>
+      <Row
+        canWrap
+        gap="sm"
+        justify="space-evenly"
+        style={[styles.facts, { backgroundColor: colors.skyShade }]}
+      >
+        {STAGE_FACTS.map(({ key }) => (
+          <Column key={key} accessible align="center">
+            <Text variant="subheading" color="onSky">
+              {facts[key]}
+            </Text>
+            <Text variant="caption" color="onSkySecondary">
+              {t(`growth.shortFact.${key}`)}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </NightSky>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.hero },
+  scene: { paddingHorizontal: spacing.xl, paddingTop: spacing.xxl, paddingBottom: spacing.xxl + spacing.md },
+  facts: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+});

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DIAL_COLORS, DIAL_SIZE, SleepDial } from './SleepDial';
+import { STATUS_APPEARANCE } from './statusAppearance';
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { NightSky } from '../../components/illustrations/NightSky';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import type { SleepAmount } from '../../domain/amount/sleepAmount';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useTheme } from '../../theme/theme';
+import { radii, spacing } from '../../theme/tokens';
+
+export function AmountHero({ amount }: { amount: SleepAmount }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const { colors } = useTheme();
+  const parts = [
+    { kind: 'night', minutes: amount.nightMinutes },
+    { kind: 'nap', minutes: amount.napMinutes },
+  ] as const;
+
+  return (
+    <NightSky style={styles.card}>
+      <View style={styles.dial}>
+        <SleepDial interval={amount.interval} />
+        <Column align="center" justify="space-between" style={[StyleSheet.absoluteFill, styles.face]}>
+          <Icon name="moon-waning-crescent" size={16} color="onSkySecondary" />
+          <Column accessible align="center" gap="xs">
+            <Text variant="overline" color="onSkySecondary" maxFontSizeMultiplier={1}>
+              {t('sleepAmount.dialLabel')}
+            </Text>
+            <Text variant="title" color="onSky" maxFontSizeMultiplier={1}>
+              {formatDuration(amount.totalMinutes)}
+            </Text>
+            <Badge label={t(`sleepAmount.status.${amount.status}`)} {...STATUS_APPEARANCE[amount.status]} />
+          </Column>
+          <Icon name="white-balance-sunny" size={16} color="accent" />
+        </Column>
+      </View>
+      <Row
+        canWrap
+        gap="sm"
+        justify="space-evenly"
+        style={[styles.legend, { backgroundColor: colors.skyShade }]}
+      >
+        {parts.map(({ kind, minutes }) => (
+          <Row key={kind} accessible gap="sm" align="stretch">
+            <View style={[styles.swatch, { backgroundColor: colors[DIAL_COLORS[kind]] }]} />
+            <Column>
+              <Text variant="caption" color="onSkySecondary">
+                {t(`sleepAmount.part.${kind}`)}
+              </Text>
+              <Text variant="subheading" color="onSky">
+                {formatDuration(minutes)}
+              </Text>
+            </Column>
+          </Row>
+        ))}
+      </Row>
+    </NightSky>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.hero },
+  dial: { alignSelf: 'center', width: DIAL_SIZE, height: DIAL_SIZE, marginVertical: spacing.md },
+  face: { paddingVertical: spacing.xxl },
+  legend: { padding: spacing.md },
+  swatch: { width: 6, marginVertical: spacing.xs, borderRadius: radii.pill },
+});

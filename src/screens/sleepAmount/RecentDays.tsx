@@ -1,0 +1,98 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { STATUS_APPEARANCE } from './statusAppearance';
+import { TargetTrack } from './TargetBar';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import type { CalendarDay } from '../../domain/amount/calendarDays';
+import { useBabySelector } from '../../hooks/useBaby';
+import { useFormatters } from '../../hooks/useFormatters';
+import { openTab } from '../../navigation/routes';
+import { selectRecentDays } from '../../store/amount/amountSelectors';
+import { FIXED_LAYOUT_FONT_SCALE } from '../../theme/tokens';
+
+function DayRow({ day: { date, totalMinutes, rule, status, isFullyLogged } }: { day: CalendarDay }) {
+  const { t } = useTranslation();
+  const { formatDate, formatDuration } = useFormatters();
+  const { icon, tone } = STATUS_APPEARANCE[status];
+  const hasSleep = totalMinutes > 0;
+  const total = formatDuration(totalMinutes);
+  const verdict = t(
+    status === 'incomplete' ? 'sleepAmount.week.partlyLogged' : `sleepAmount.status.${status}`,
+  );
+  const summary = hasSleep ? `${total}, ${verdict}` : t('sleepAmount.week.notLogged');
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: FIXED_LAYOUT_FONT_SCALE };
+
+  return (
+    <Row accessible role="img" aria-label={`${formatDate(date, 'long')}, ${summary}`} gap="xs">
+      <Text {...textProps} variant="caption" color="textSecondary" style={styles.weekday}>
+        {formatDate(date, 'weekday')}
+      </Text>
+      <Column isFlexible>
+        <TargetTrack
+          totalMinutes={totalMinutes}
+          rule={rule}
+          color={isFullyLogged ? 'primary' : 'borderStrong'}
+        />
+      </Column>
+      <Row gap="xs" justify="flex-end" style={styles.total}>
+        <Text {...textProps} variant="captionStrong" color={isFullyLogged ? 'text' : 'textSecondary'}>
+          {hasSleep ? total : '–'}
+        </Text>
+        {hasSleep && <Icon name={icon} size={16} color={tone} />}
+      </Row>
+    </Row>
+  );
+}
+
+export const RecentDays = memo(function RecentDays() {
+  const { t } = useTranslation();
+  const days = useBabySelector(selectRecentDays);
+  const judgedCount = days.filter((day) => day.status !== 'incomplete').length;
+  const onTargetCount = days.filter((day) => day.status === 'onTarget').length;
+  const hasPartialDay = days.some((day) => day.status === 'incomplete' && day.totalMinutes > 0);
+
+  return (
+    <>
+      <SectionHeader
+        title={t('sleepAmount.week.title')}
+        subtitle={
+          judgedCount > 0
+            ? t('sleepAmount.week.summary', { count: judgedCount, onTargetCount })
+            : t('sleepAmount.week.empty')
+        }
+      />
+      <Card>
+        {days.map((day) => (
+          <DayRow key={day.date} day={day} />
+        ))}
+        {hasPartialDay && (
+          <Row gap="xs">
+            <Icon name={STATUS_APPEARANCE.incomplete.icon} size={16} color="textSecondary" />
+            <Text variant="caption" color="textSecondary">
+              {t('sleepAmount.week.partlyLogged')}
+            </Text>
+          </Row>
+        )}
+        <Button
+          label={t('sleepAmount.week.openInsights')}
+          variant="secondary"
+          icon="chart-bar"
+          isCompact
+          onPress={() => openTab('Insights')}
+        />
+      </Card>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  weekday: { width: 36 },
+  total: { width: 98 },
+});

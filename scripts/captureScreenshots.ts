@@ -1,13 +1,16 @@
 import path from 'node:path';
 
 import { runCommand, runMain } from './processes';
+import { withFunctionTriggersDisabled } from '@firebase/rules-unit-testing';
+
 import { runWithEmulators } from '../dev/server/emulators';
 
 runMain(async () => {
   const [outputDirectory, ...playwrightArguments] = process.argv.slice(2);
   if (!outputDirectory) throw new Error('Usage: npm run screenshots -- OUTPUT_DIRECTORY [FILE_FILTER]');
   process.env.SCREENSHOT_DIRECTORY = path.resolve(outputDirectory);
-  await runWithEmulators(() =>
-    runCommand('playwright', ['test', '--project=screenshots', ...playwrightArguments]),
-  );
+  const runScenarios = () =>
+    runCommand('playwright', ['test', '--project=screenshots', ...playwrightArguments]);
+  // Every seeded event would otherwise invoke the Firestore triggers.
+  await runWithEmulators(() => withFunctionTriggersDisabled(runScenarios));
 });

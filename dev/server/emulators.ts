@@ -11,6 +11,7 @@ import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../emulatorSettings';
 
 const PROJECT_DIRECTORY = path.resolve('.cache/emulators');
 const LOG_FILE = path.join(PROJECT_DIRECTORY, 'emulators.log');
+const HUB_PORT = 4400;
 const READY_MESSAGE = 'All emulators ready';
 
 async function writeJson(relativePath: string, value: unknown) {
@@ -27,7 +28,12 @@ async function writeEmulatorProject(host: string) {
   await writeJson('firebase.json', {
     firestore: { rules: 'firestore.rules' },
     functions: { source: 'functions' },
-    emulators: { ...emulators, ui: { enabled: false }, singleProjectMode: false },
+    emulators: {
+      ...emulators,
+      hub: { host, port: HUB_PORT },
+      ui: { enabled: false },
+      singleProjectMode: false,
+    },
   });
   await writeJson('functions/package.json', { ...functionsPackage, name: 'naptide-dev-functions' });
   // A recent timestamp stops the CLI from fetching its message of the day.
@@ -55,7 +61,13 @@ export async function runWithEmulators(task: (signal: AbortSignal) => Promise<vo
   // In its own process group the CLI gets one signal; a second one would make it leave Java running.
   const child = spawn('firebase', ['emulators:start', '--only', services, '--project', PROJECT_ID], {
     cwd: PROJECT_DIRECTORY,
-    env: { ...process.env, XDG_CONFIG_HOME: PROJECT_DIRECTORY, FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+    env: {
+      ...process.env,
+      XDG_CONFIG_HOME: PROJECT_DIRECTORY,
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      // The emulator starts one Node process per concurrent invocation.
+      FUNCTIONS_EMULATOR_PARALLEL: '4',
+    },
     detached: true,
   });
   const log = createWriteStream(LOG_FILE);
@@ -70,6 +82,7 @@ export async function runWithEmulators(task: (signal: AbortSignal) => Promise<vo
   const exit = once(child, 'exit');
   Object.assign(process.env, {
     GCLOUD_PROJECT: PROJECT_ID,
+    FIREBASE_EMULATOR_HUB: `${host}:${HUB_PORT}`,
     FIREBASE_AUTH_EMULATOR_HOST: `${host}:${EMULATOR_PORTS.auth}`,
     FIRESTORE_EMULATOR_HOST: `${host}:${EMULATOR_PORTS.firestore}`,
   });

@@ -1,5 +1,7 @@
 import { networkInterfaces } from 'node:os';
 
+import { withFunctionTriggersDisabled } from '@firebase/rules-unit-testing';
+
 import { runCommand, runMain } from '../../scripts/processes';
 import { LOOPBACK_HOST } from '../emulatorSettings';
 import { runWithEmulators } from './emulators';
@@ -30,7 +32,8 @@ runMain(async () => {
   console.log('Starting the Firebase emulators…');
 
   await runWithEmulators(async (signal) => {
-    await seedSampleFamily(Date.now(), Intl.DateTimeFormat().resolvedOptions().timeZone);
+    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    await withFunctionTriggersDisabled(() => seedSampleFamily(Date.now(), timeZone));
     printInstructions(host);
     try {
       await runCommand('expo', ['start', '--port', METRO_PORT, isLan ? '--lan' : '--localhost'], {

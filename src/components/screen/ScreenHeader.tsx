@@ -53,7 +53,12 @@ export function StackHeader({ title, trailing }: HeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  tabHeader: { minHeight: 64, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  tabHeader: {
+    alignContent: 'center',
+    minHeight: 64,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   stackHeader: { minHeight: 56, paddingHorizontal: spacing.xs },
   stackTitle: { flex: 1 },
   trailing: { minWidth: sizes.touchTarget },

@@ -3,7 +3,7 @@ import { Screen } from '../../components/screen/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useBabySelector } from '../../hooks/useBaby';
 import { selectIsLogLoaded } from '../../store/events/eventSelectors';
-import { selectIsOnline } from '../../store/runtime/runtimeSlice';
+import { selectIsOffline } from '../../store/sync/syncSelectors';
 import { SleepAmountCard } from '../sleepAmount/SleepAmountCard';
 import { ScheduleHero } from './hero/ScheduleHero';
 import { TodayNotice } from './notices/TodayNotice';
@@ -14,7 +14,7 @@ import { ScheduleUpsell } from '../premium/ScheduleUpsell';
 
 export function TodayScreen() {
   const isLoading = useBabySelector(
-    (state, baby) => !selectIsLogLoaded(state, baby) && selectIsOnline(state),
+    (state, baby) => !selectIsLogLoaded(state, baby) && !selectIsOffline(state),
   );
   return (
     <Screen header={<TodayHeader />} footer={<ActionBar />}>

@@ -5,14 +5,14 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/screen/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectIsOnline } from '../../store/runtime/runtimeSlice';
+import { selectIsOffline } from '../../store/sync/syncSelectors';
 import { useSignOut } from '../account/useSignOut';
 
 /** Shown after the first sign-in on a device, until the server has said which babies the user has. */
 export function LoadingScreen() {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  const isOnline = useAppSelector(selectIsOnline);
+  const isOnline = !useAppSelector(selectIsOffline);
   return (
     <Screen footer={<Button label={t('common.signOut')} variant="text" onPress={signOut} />}>
       {isOnline ? (

@@ -11,5 +11,5 @@ export function countDroppedNaps(settings: ScheduleSettings, date: CalendarDate)
   if (isNewbornRule(rule)) return 0;
   const day = getScheduleDay(settings, date);
   const morningWake = { time: day.wakeTime, napIndex: 0, previousNapMinutes: null };
-  return projectDay({ day, rule, model: createAgeBasedModel(rule) }, morningWake).droppedNapCount;
+  return rule.naps - projectDay({ day, rule, model: createAgeBasedModel(rule) }, morningWake).naps.length;
 }

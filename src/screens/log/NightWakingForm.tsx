@@ -20,8 +20,8 @@ import { useBaby } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 import { useAppStore } from '../../hooks/useStore';
-import { selectSleeps } from '../../store/events/eventSelectors';
 import { applyEventChanges } from '../../store/events/eventThunks';
+import { selectSleepsAround } from '../../store/history/historySelectors';
 
 export function NightWakingForm({ night: openedNight }: { night: Sleep }) {
   const { t } = useTranslation();
@@ -53,7 +53,7 @@ export function NightWakingForm({ night: openedNight }: { night: Sleep }) {
   }
 
   function saveWaking() {
-    const night = findCurrentSleep(selectSleeps(store.getState(), baby), openedNight);
+    const night = findCurrentSleep(selectSleepsAround(store.getState(), baby, [openedNight]), openedNight);
     const issue = night && findWakingIssue(night, waking, clock.getNow());
     if (issue) {
       setErrors({ [issue.field]: t(`log.waking.${issue.reason}`, { night: formatSleepSpan(night) }) });

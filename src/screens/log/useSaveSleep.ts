@@ -11,8 +11,8 @@ import { rebaseSleepEdit } from '../../domain/events/sleepChanges';
 import { findSleepConflict, mergeOverlappingSleeps } from '../../domain/events/sleepConflict';
 import { useBaby } from '../../hooks/useBaby';
 import { useAppStore } from '../../hooks/useStore';
-import { selectSleeps } from '../../store/events/eventSelectors';
 import { saveSleep } from '../../store/events/sleepThunks';
+import { selectSleepsAround } from '../../store/history/historySelectors';
 
 /** Saves a sleep form after checking it against the rest of the log. `editedSleep` is unset for a new sleep. */
 export function useSaveSleep(editedSleep: Sleep | undefined) {
@@ -29,7 +29,7 @@ export function useSaveSleep(editedSleep: Sleep | undefined) {
   }
 
   async function submitSleep(draft: SleepContent) {
-    const sleeps = selectSleeps(store.getState(), baby);
+    const sleeps = selectSleepsAround(store.getState(), baby, [draft, editedSleep ?? draft]);
     const current = editedSleep && (findCurrentSleep(sleeps, editedSleep) ?? editedSleep);
     const content = editedSleep && current ? rebaseSleepEdit(editedSleep, draft, current) : draft;
     const replacedSleeps = current ? [current] : [];

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { TYPE_APPEARANCE } from './FilterChips';
+import { useOlderDays } from './useOlderDays';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Column } from '../../components/Layout';
+import { Skeleton } from '../../components/Skeleton';
+import { FREE_HISTORY_DAYS, type HistoryFilter } from '../../domain/history/historyItems';
+import { useAppNavigation } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens';
+import { LockedCard } from '../premium/LockedCard';
+
+/** Fills the screen while there is no entry to list. */
+export function EmptyHistory({ filter, onAdd }: { filter: HistoryFilter; onAdd: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { status, errorMessage, retryAction } = useOlderDays(filter);
+  const icon = filter === 'all' ? 'clock-outline' : TYPE_APPEARANCE[filter].icon;
+  const addAction = { label: t('history.add'), onPress: onAdd };
+
+  switch (status) {
+    case 'idle':
+    case 'loading':
+      return <Skeleton heights={[48, 64, 64, 64, 64]} />;
+    case 'offline':
+      return (
+        <EmptyState
+          icon="cloud-off-outline"
+          title={t('errors.offline')}
+          message={t('history.offline')}
+          action={addAction}
+        />
+      );
+    case 'failed':
+      return (
+        <EmptyState
+          icon="alert-outline"
+          title={t('history.loadFailed')}
+          message={errorMessage}
+          action={retryAction}
+        />
+      );
+    case 'locked':
+      return (
+        <Column style={styles.locked}>
+          <EmptyState
+            icon={icon}
+            message={t('history.empty.recent', { days: FREE_HISTORY_DAYS })}
+            action={addAction}
+          />
+          <LockedCard feature="fullHistory" />
+        </Column>
+      );
+    case 'complete':
+      return (
+        <EmptyState icon={icon} message={t(`history.empty.${filter}`)} action={addAction}>
+          <Button label={t('history.import')} variant="text" onPress={() => navigation.navigate('Import')} />
+        </EmptyState>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  locked: { flexGrow: 1, paddingBottom: spacing.lg },
+});

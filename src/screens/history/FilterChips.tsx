@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { EVENT_APPEARANCE } from '../../components/eventAppearance';
+import { EVENT_TYPES } from '../../domain/events/event';
+import type { HistoryFilter } from '../../domain/history/historyItems';
+import { spacing } from '../../theme/tokens';
+
+export const TYPE_APPEARANCE = {
+  sleep: EVENT_APPEARANCE.nap,
+  feeding: EVENT_APPEARANCE.bottle,
+  diaper: EVENT_APPEARANCE.wet,
+};
+
+interface FilterChipsProps {
+  value: HistoryFilter;
+  onChange: (filter: HistoryFilter) => void;
+}
+
+export function FilterChips({ value, onChange }: FilterChipsProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.container}>
+      <ChipRow label={t('history.filter')}>
+        <Chip label={t('history.all')} isSelected={value === 'all'} onPress={() => onChange('all')} />
+        {EVENT_TYPES.map((type) => (
+          <Chip
+            key={type}
+            {...TYPE_APPEARANCE[type]}
+            label={t(`common.eventType.${type}`)}
+            isSelected={value === type}
+            onPress={() => onChange(type)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { marginTop: -spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { useIsSheetOpen } from '../../components/overlays/SheetProvider';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { navigationRef, openTab } from '../../navigation/routes';
@@ -23,10 +24,12 @@ export function NotificationRouter() {
   const { notifications } = useServices();
   const store = useAppStore();
   const hasBaby = useAppSelector((state) => selectBabies(state).length > 0);
+  // Switching babies discards an open sheet's input, so the tap stays unreported until the sheet closes.
+  const canRoute = !useIsSheetOpen() && hasBaby;
 
   useEffect(() => {
-    if (hasBaby) return notifications.subscribeToTaps(({ babyId }) => openBabyToday(store, babyId));
-  }, [hasBaby, notifications, store]);
+    if (canRoute) return notifications.subscribeToTaps(({ babyId }) => openBabyToday(store, babyId));
+  }, [canRoute, notifications, store]);
 
   return null;
 }

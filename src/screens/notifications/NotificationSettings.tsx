@@ -38,7 +38,7 @@ export function NotificationSettings() {
           />
         )}
         <SwitchRow
-          leading={!isCompactLayout && <IconTile icon="account-heart-outline" tone="diaper" />}
+          leading={!isCompactLayout && <IconTile icon="account-heart-outline" tone="feeding" />}
           title={t('notifications.channel.caregivers')}
           subtitle={t('notifications.settings.caregivers')}
           value={settings.pushEnabled}

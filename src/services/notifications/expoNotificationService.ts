@@ -101,8 +101,8 @@ export function createExpoNotificationService(): NotificationService {
         if (data) listener(data);
       }
 
-      const launchResponse = Notifications.getLastNotificationResponse();
-      if (launchResponse) handleResponse(launchResponse);
+      const lastResponse = Notifications.getLastNotificationResponse();
+      if (lastResponse) handleResponse(lastResponse);
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
       return () => subscription.remove();
     },

@@ -31,6 +31,6 @@ export interface NotificationService {
   /** Makes `notifications` the only pending ones. Calls take effect in order. */
   replaceScheduled(notifications: readonly ScheduledNotification[]): Promise<void>;
   dismissDelivered(): Promise<void>;
-  /** Reports each tap once, including the one that launched the app. */
+  /** Reports each tap once, starting with the last unreported one, such as the tap that launched the app. */
   subscribeToTaps(listener: (data: NotificationData) => void): Unsubscribe;
 }

@@ -1,12 +1,9 @@
-import { persistStore } from 'redux-persist';
-
 import { refreshPermissions } from './permissions';
 import { fetchRecentSleeps, scheduleReminders } from './reminderThunks';
 import { clearNotifications } from './signedOutCleanup';
 import type { KeyValueStorage, Services } from '../../services/services';
 import { createAppStore } from '../createAppStore';
-import { restoreEventCache } from '../events/eventCacheSlice';
-import { readEventCache } from '../persistence/eventCacheStorage';
+import { startPersistence } from '../persistence/startPersistence';
 import { readStoredUser } from '../session/sessionStorage';
 
 function createReadOnlyStorage(storage: KeyValueStorage): KeyValueStorage {
@@ -23,13 +20,14 @@ function createReadOnlyStorage(storage: KeyValueStorage): KeyValueStorage {
  * because a session may open at any moment and two writers would lose outbox entries.
  */
 export async function handleHeadlessPush(services: Services): Promise<void> {
-  const storage = createReadOnlyStorage(services.storage);
-  const user = await readStoredUser(storage);
+  const user = await readStoredUser(services.storage);
   if (!user) return clearNotifications(services);
 
-  const store = createAppStore({ ...services, storage }, user);
-  await new Promise<void>((resolve) => persistStore(store, null, resolve));
-  store.dispatch(restoreEventCache(await readEventCache(storage, user.id)));
+  const readOnlyServices = { ...services, storage: createReadOnlyStorage(services.storage) };
+  const store = createAppStore(readOnlyServices, user);
+  const stopPersistence = await startPersistence(store, readOnlyServices, user.id);
+  await stopPersistence();
+
   await Promise.all([store.dispatch(refreshPermissions()), store.dispatch(fetchRecentSleeps())]);
   await store.dispatch(scheduleReminders());
 }

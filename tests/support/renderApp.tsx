@@ -4,18 +4,19 @@ import { TextInput } from 'react-native';
 import { createFakeServices, type FakeServices, type Scenario } from './fakes/fakeServices';
 import { parseTime } from './fixtures';
 import { App } from '../../src/App';
-import type { DateTimePickerProps } from '../../src/components/inputs/nativeInputs';
+import type { DateTimePickerProps, NativeInputs } from '../../src/components/inputs/nativeInputs';
 
 function TestPicker({ onChange, onClose }: DateTimePickerProps) {
   return <TextInput aria-label="Picker" onChangeText={onChange} onBlur={onClose} />;
 }
 
 /** Renders the whole app. Pass existing `FakeServices` to prepare them first, or to simulate a restart. */
-export async function renderApp(scenario: Scenario | FakeServices = {}): Promise<FakeServices> {
+export async function renderApp(
+  scenario: Scenario | FakeServices = {},
+  inputs: NativeInputs = { DateTimePicker: TestPicker, SheetTextInput: TextInput },
+): Promise<FakeServices> {
   const services = 'server' in scenario ? scenario : createFakeServices(scenario);
-  await render(
-    <App services={services} inputs={{ DateTimePicker: TestPicker, SheetTextInput: TextInput }} />,
-  );
+  await render(<App services={services} inputs={inputs} />);
   await screen.findAllByRole('button');
   return services;
 }

@@ -9,6 +9,7 @@ import { ScheduleHero } from './hero/ScheduleHero';
 import { TodayNotice } from './notices/TodayNotice';
 import { TodayTimeline } from './timeline/TodayTimeline';
 import { TodayHeader } from './TodayHeader';
+import { FullScheduleCountdown } from '../advice/FullScheduleCountdown';
 import { CareSummary } from '../log/CareSummary';
 import { ScheduleUpsell } from '../premium/ScheduleUpsell';
 
@@ -27,6 +28,7 @@ export function TodayScreen() {
           <SleepAmountCard />
           <CareSummary />
           <TodayTimeline />
+          <FullScheduleCountdown />
           <ScheduleUpsell />
         </>
       )}

@@ -5,9 +5,8 @@ import { EVENT_APPEARANCE } from '../../../components/eventAppearance';
 import { TimelineRow } from '../../../components/timeline/TimelineRow';
 import type { PlannedSleep } from '../../../domain/schedule/plan';
 import { addMinutes, getMinutesBetween } from '../../../domain/time/duration';
+import { WIND_DOWN_MINUTES } from '../../../domain/upcoming/upcomingDay';
 import { useFormatters } from '../../../hooks/useFormatters';
-
-const WIND_DOWN_MINUTES = 30;
 
 export function PlannedSleepRow({ sleep, isNext }: { sleep: PlannedSleep; isNext?: boolean }) {
   const { t } = useTranslation();

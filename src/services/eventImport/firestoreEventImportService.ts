@@ -1,6 +1,48 @@
-import type { EventImportService } from './eventImportService';
-import type { FirebaseClient } from '../firebase/firebaseClient';
+import { collection, documentId, getDocsFromServer, query, where, writeBatch } from 'firebase/firestore';
 
-export function createFirestoreEventImportService(_client: FirebaseClient): EventImportService {
-  return {};
+import type { EventImportService } from './eventImportService';
+import { AppError } from '../../domain/errors';
+import type { BabyEvent } from '../../domain/events/event';
+import { SECOND_MS } from '../../domain/time/duration';
+import { IMPORTED_ID_PREFIX } from '../../domain/transfer/eventKeys';
+import { toRevisionWrite } from '../events/firestoreEventService';
+import type { FirebaseClient } from '../firebase/firebaseClient';
+import { rethrowAsAppError } from '../firebase/firebaseErrors';
+
+const COMMIT_TIMEOUT_MS = 30 * SECOND_MS;
+
+/** Without a connection a commit stays pending. It may still arrive later, which a retry tolerates. */
+function waitForCommit(commit: Promise<void>): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new AppError('offline', `batch was not acknowledged within ${COMMIT_TIMEOUT_MS} ms`)),
+      COMMIT_TIMEOUT_MS,
+    );
+    void commit.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+export function createFirestoreEventImportService({ firestore }: FirebaseClient): EventImportService {
+  return {
+    async fetchEditedImports({ babyId, type }) {
+      // The single-field index on `source` is ordered by document id, so this needs no composite index.
+      const editsQuery = query(
+        collection(firestore, 'babies', babyId, type),
+        where('source', '==', 'app'),
+        where(documentId(), '>=', IMPORTED_ID_PREFIX),
+        where(documentId(), '<', `${IMPORTED_ID_PREFIX}~`),
+      );
+      const { docs } = await getDocsFromServer(editsQuery).catch(rethrowAsAppError);
+      return docs.map((snapshot) => snapshot.data() as BabyEvent);
+    },
+
+    async writeRevisions(revisions) {
+      const batch = writeBatch(firestore);
+      for (const revision of revisions) {
+        const { reference, data } = toRevisionWrite(firestore, revision);
+        batch.set(reference, data);
+      }
+      await waitForCommit(batch.commit()).catch(rethrowAsAppError);
+    },
+  };
 }

@@ -1,5 +1,14 @@
 import type { FakeContext } from './fakeServices';
+import type { ImportFile } from '../../../src/domain/transfer/importFile';
+import type { CsvFile } from '../../../src/services/files/fileService';
 
 export function createFakeFileService(_context: FakeContext) {
-  return {};
+  const files = {
+    /** What the user chooses in the next file picker. */
+    pickedFiles: [] as ImportFile[],
+    sharedFiles: [] as CsvFile[],
+    pickFiles: async (): Promise<ImportFile[]> => files.pickedFiles,
+    shareCsvFile: async (file: CsvFile): Promise<void> => void files.sharedFiles.push(file),
+  };
+  return files;
 }

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import { OfflineNotice } from './OfflineNotice';
+import { ExportFrame } from './TransferFrame';
+import { TransferHeading } from './TransferHeading';
+import { Button } from '../../components/Button';
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { useBaby } from '../../hooks/useBaby';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsOnline } from '../../store/runtime/runtimeSlice';
+
+const FACTS = [
+  { key: 'contents', icon: 'format-list-bulleted', tone: 'nap' },
+  { key: 'spreadsheet', icon: 'table-large', tone: 'diaper' },
+  { key: 'backup', icon: 'backup-restore', tone: 'feeding' },
+] as const;
+
+export function ExportIntro({ onExport }: { onExport: () => void }) {
+  const { t } = useTranslation();
+  const { name } = useBaby();
+  const isOnline = useAppSelector(selectIsOnline);
+  return (
+    <ExportFrame
+      footer={
+        <Button
+          icon="tray-arrow-up"
+          label={t('transfer.export.action')}
+          isDisabled={!isOnline}
+          onPress={onExport}
+        />
+      }
+    >
+      <TransferHeading
+        icon="tray-arrow-up"
+        title={t('transfer.export.heading')}
+        message={t('transfer.export.message', { name })}
+      />
+      <OfflineNotice message={t('transfer.export.offline')} />
+      <ListGroup>
+        {FACTS.map(({ key, ...tile }) => (
+          <ListRow
+            key={key}
+            leading={<IconTile {...tile} />}
+            title={t(`transfer.export.${key}.title`)}
+            subtitle={t(`transfer.export.${key}.message`)}
+          />
+        ))}
+      </ListGroup>
+    </ExportFrame>
+  );
+}

@@ -175,8 +175,9 @@ export function createFirestoreEventService({ firestore }: FirebaseClient): Even
         (error) => observer.onError(toAppError(error)),
       ),
 
+    // Resets run in turn: two `enableNetwork` calls in a row open each stream twice, which crashes the SDK for good.
     resetConnection() {
-      lastReset = disableNetwork(firestore).then(() => enableNetwork(firestore));
+      lastReset = lastReset.then(() => disableNetwork(firestore)).then(() => enableNetwork(firestore));
       return lastReset;
     },
   };

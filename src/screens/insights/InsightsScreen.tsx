@@ -1,3 +1,111 @@
-export function InsightsScreen() {
-  return null;
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CareAverages, SleepAverages } from './AverageCards';
+import { DaySheet } from './DaySheet';
+import { PatternCard } from './PatternCard';
+import { TotalsCard } from './TotalsCard';
+import { useInsights } from './useInsights';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/screen/Screen';
+import { TabHeader } from '../../components/screen/ScreenHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Skeleton } from '../../components/Skeleton';
+import { MONTH_DAY_COUNT, WEEK_DAY_COUNT, type Insights } from '../../domain/insights/insights';
+import type { CalendarDate } from '../../domain/time/calendar';
+import { useBaby, useBabySelector } from '../../hooks/useBaby';
+import { useHasFeature } from '../../hooks/useHasFeature';
+import { useAppSelector } from '../../hooks/useStore';
+import { openTab } from '../../navigation/routes';
+import { selectIsLogLoaded } from '../../store/events/eventSelectors';
+import { selectIsOnline } from '../../store/runtime/runtimeSlice';
+import { LockedState } from '../premium/LockedState';
+
+interface CardsProps {
+  insights: Insights;
+  onSelectDate: (date: CalendarDate) => void;
 }
+
+/** Memoized, so that stepping through days in the sheet does not render the charts again. */
+const Cards = memo(function Cards({ insights, onSelectDate }: CardsProps) {
+  return (
+    <>
+      <TotalsCard insights={insights} onSelectDate={onSelectDate} />
+      <SleepAverages insights={insights} />
+      <PatternCard days={insights.days} onSelectDate={onSelectDate} />
+      <CareAverages averages={insights.averages} />
+    </>
+  );
+});
+
+function PeriodInsights({ dayCount }: { dayCount: number }) {
+  const { t } = useTranslation();
+  const isLogLoaded = useBabySelector(selectIsLogLoaded);
+  const isOnline = useAppSelector(selectIsOnline);
+  const insights = useInsights(dayCount);
+  const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
+
+  if (!isLogLoaded && isOnline) return <Skeleton heights={[300, 92, 92, 200]} />;
+  if (!insights) {
+    const action = { label: t('insights.empty.action'), onPress: () => openTab('Today') };
+    return isLogLoaded ? (
+      <EmptyState
+        icon="chart-bar"
+        title={t('insights.empty.title', { dayCount })}
+        message={t('insights.empty.message')}
+        action={action}
+      />
+    ) : (
+      <EmptyState icon="cloud-off-outline" message={t('common.firstLoadOffline')} action={action} />
+    );
+  }
+
+  const selectedDay = insights.days.find(({ date }) => date === selectedDate);
+  return (
+    <>
+      <Cards insights={insights} onSelectDate={setSelectedDate} />
+      {selectedDay && (
+        <DaySheet
+          day={selectedDay}
+          days={insights.days}
+          onSelectDate={setSelectedDate}
+          onClose={() => setSelectedDate(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export function InsightsScreen() {
+  const { t } = useTranslation();
+  const { id: babyId } = useBaby();
+  const hasMonthlyInsights = useHasFeature('monthlyInsights');
+  const [dayCount, setDayCount] = useState(WEEK_DAY_COUNT);
+  const periodControl = (
+    <View style={styles.periodControl}>
+      <SegmentedControl
+        label={t('insights.period.label')}
+        options={[WEEK_DAY_COUNT, MONTH_DAY_COUNT].map((value) => ({
+          value,
+          label: t('insights.period.days', { dayCount: value }),
+        }))}
+        value={dayCount}
+        onChange={setDayCount}
+      />
+    </View>
+  );
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Insights')} trailing={periodControl} />}>
+      {dayCount === MONTH_DAY_COUNT && !hasMonthlyInsights ? (
+        <LockedState feature="monthlyInsights" />
+      ) : (
+        <PeriodInsights key={`${babyId}:${dayCount}`} dayCount={dayCount} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  periodControl: { minWidth: 168 },
+});

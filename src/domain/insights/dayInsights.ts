@@ -1,0 +1,91 @@
+import { findWakeWindows } from './wakeWindows';
+import { getCalendarDays, type CalendarDay } from '../amount/calendarDays';
+import { getNightBefore } from '../amount/night';
+import { sliceSleeps } from '../amount/sliceSleeps';
+import type { DiaperEvent, FeedingEvent, SleepKind } from '../events/event';
+import type { ClassifiedSleep } from '../events/sleep';
+import type { PlanInput } from '../schedule/planContext';
+import { getScheduleDay } from '../schedule/scheduleDay';
+import { getSleepBlocks } from '../schedule/sleepBlocks';
+import type { CalendarDate } from '../time/calendar';
+import { DAY_MINUTES, DAY_MS, getMinutesBetween, type Interval } from '../time/duration';
+import { getMinuteOfDay } from '../time/zonedTime';
+
+export interface InsightsInput extends PlanInput {
+  feedings: readonly FeedingEvent[];
+  diapers: readonly DiaperEvent[];
+}
+
+/** The part of a sleep that lies on one date, in wall-clock minutes since midnight. */
+export interface SleepSegment {
+  kind: SleepKind;
+  startMinute: number;
+  endMinute: number;
+}
+
+export interface DayInsights extends CalendarDay {
+  segments: SleepSegment[];
+  napCount: number;
+  /** The length of each wake window that starts on this date. */
+  wakeWindowMinutes: number[];
+  /** The longest unbroken sleep that ends on this date, including its part before midnight. */
+  longestStretchMinutes: number | null;
+  /** Wakings in the night that ends on this date. */
+  nightWakingCount: number | null;
+  feedingCount: number;
+  bottleMl: number;
+  diaperCount: number;
+  wetDiaperCount: number;
+}
+
+function getSegments(
+  sleeps: readonly ClassifiedSleep[],
+  interval: Interval,
+  { settings, now }: PlanInput,
+): SleepSegment[] {
+  return sleeps.flatMap((sleep) => {
+    const start = Math.max(sleep.start, interval.start);
+    const end = Math.min(sleep.end ?? now, interval.end);
+    if (sleep.isForgotten || end <= start) return [];
+    const startMinute = getMinuteOfDay(start, settings.timeZone);
+    const endMinute = end === interval.end ? DAY_MINUTES : getMinuteOfDay(end, settings.timeZone);
+    // In the repeated hour of a clock change, a sleep can end at an earlier wall-clock time than it starts.
+    return [{ kind: sleep.kind, startMinute, endMinute: Math.max(startMinute, endMinute) }];
+  });
+}
+
+function getLongestStretchMinutes(sleeps: readonly ClassifiedSleep[], interval: Interval): number | null {
+  const durations = sleeps.flatMap(({ start, end }) =>
+    end !== null && interval.start < end && end <= interval.end ? [getMinutesBetween(start, end)] : [],
+  );
+  return durations.length === 0 ? null : Math.max(...durations);
+}
+
+function getDayInsights(input: InsightsInput, day: CalendarDay): DayInsights {
+  const { settings, now } = input;
+  const { date, interval, gaps } = day;
+  const startsOnDate = ({ start }: { start: number }) => interval.start <= start && start < interval.end;
+  const isOnDate = ({ time }: { time: number }) => interval.start <= time && time < interval.end;
+  // The slice reaches back to the previous noon, so that it holds the whole night before `date`.
+  const sleeps = sliceSleeps(input.sleeps, { start: interval.start - DAY_MS / 2, end: interval.end });
+  const wakeWindows = findWakeWindows(sleeps, getScheduleDay(settings, date), gaps).filter(startsOnDate);
+  const feedings = input.feedings.filter(isOnDate);
+  const diapers = input.diapers.filter(isOnDate);
+  return {
+    ...day,
+    segments: getSegments(sleeps, interval, input),
+    napCount: getSleepBlocks(sleeps).filter((block) => block.kind === 'nap' && startsOnDate(block)).length,
+    wakeWindowMinutes: wakeWindows.map(({ start, end }) => getMinutesBetween(start, end)),
+    longestStretchMinutes: getLongestStretchMinutes(sleeps, interval),
+    nightWakingCount: getNightBefore(sleeps, settings, date, now)?.wakingCount ?? null,
+    feedingCount: feedings.length,
+    bottleMl: feedings.reduce((sum, { amountMl }) => sum + (amountMl ?? 0), 0),
+    diaperCount: diapers.length,
+    wetDiaperCount: diapers.filter(({ kind }) => kind !== 'dirty').length,
+  };
+}
+
+/** Returns one entry per date, in the order of `dates`. */
+export function listDayInsights(input: InsightsInput, dates: readonly CalendarDate[]): DayInsights[] {
+  return getCalendarDays(input, dates).map((day) => getDayInsights(input, day));
+}

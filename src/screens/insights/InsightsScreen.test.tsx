@@ -1,0 +1,116 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createBaby, createEvent, createSleep, parseTime } from '../../../tests/support/fixtures';
+import { advanceTo, pressButton, pressControl, renderApp } from '../../../tests/support/renderApp';
+
+// Friday 8 January has 11 h of night sleep and 2 h of naps.
+const FRIDAY_LOG = [
+  createSleep('2027-01-07T20:00', 'yesterday 07:00'),
+  createSleep('yesterday 09:00', 'yesterday 10:00'),
+  createSleep('yesterday 12:05', 'yesterday 13:05'),
+  createSleep('yesterday 20:00', '00:05'),
+  createEvent({
+    type: 'feeding',
+    time: parseTime('yesterday 10:10'),
+    kind: 'bottle',
+    amountMl: 118,
+    durationMin: null,
+    note: null,
+  }),
+];
+
+async function openInsights(scenario = {}) {
+  const services = await renderApp({ events: FRIDAY_LOG, ...scenario });
+  await pressControl('tab', 'Insights');
+  return services;
+}
+
+const getTotalsChart = () => screen.getByRole('adjustable', { name: /^Bar chart/ });
+const pressBar = (date) =>
+  fireEvent.press(screen.getAllByTestId(`day-${date}`, { includeHiddenElements: true })[0]);
+const sendChartAction = (actionName) =>
+  fireEvent(getTotalsChart(), 'accessibilityAction', { nativeEvent: { actionName } });
+
+it('shows the empty note without a full logged day', async () => {
+  await openInsights({ events: [createSleep('yesterday 20:00', '06:00')] });
+
+  expect(screen.getByText('No full day in the last 7 days')).toBeVisible();
+});
+
+it('adds a day once it has ended', async () => {
+  const events = [FRIDAY_LOG[0], createSleep('yesterday 20:00', null)];
+  const services = await openInsights({ now: 'yesterday 23:59', events });
+  expect(screen.queryByText('Daily average')).toBeNull();
+
+  await advanceTo(services, '00:00');
+
+  expect(getTotalsChart()).toHaveAccessibleName(/Average 11 h/);
+});
+
+it('summarizes the chart for a screen reader', async () => {
+  await openInsights();
+
+  expect(getTotalsChart()).toHaveAccessibleName(
+    'Bar chart of daily sleep for the last 7 days. Average 13 h, 1 of 1 on target.',
+  );
+});
+
+it('lets a screen reader step through the days', async () => {
+  await openInsights();
+
+  await sendChartAction('decrement');
+
+  expect(getTotalsChart()).toHaveAccessibilityValue({ text: 'Thursday 7 January: Partly logged' });
+});
+
+it('lets a screen reader open a day', async () => {
+  await openInsights();
+
+  await sendChartAction('activate');
+
+  expect(await screen.findByRole('heading', { name: 'Friday 8 January' })).toBeVisible();
+});
+
+it('shows the figures of a tapped day', async () => {
+  await openInsights();
+
+  await pressBar('2027-01-08');
+
+  expect(await screen.findByLabelText('Friday 8 January')).toHaveTextContent(
+    /13 hOn target.*Night sleep11 hNaps2 · 2 h/,
+  );
+});
+
+it('steps from a day to the one before it', async () => {
+  await openInsights();
+  await pressControl('radio', '30 days');
+  await pressBar('2026-12-11');
+
+  await pressButton('Previous day');
+
+  expect(screen.getByRole('heading', { name: 'Thursday 10 December' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Previous day' })).toBeDisabled();
+});
+
+it('gives times on a 12-hour phone with AM and PM', async () => {
+  await openInsights({ locale: { uses24HourClock: false } });
+
+  expect(screen.getByRole('adjustable', { name: /sleep times/ })).toHaveAccessibilityValue({
+    text: /Nap from 12:05\sPM to 1:05\sPM/,
+  });
+});
+
+it('gives bottles in ounces on a phone that uses them', async () => {
+  await openInsights({ locale: { usesOunces: true } });
+
+  expect(screen.getByText('Bottles: 4 oz')).toBeVisible();
+});
+
+it('locks 30 days without Premium', async () => {
+  await openInsights({ babies: [createBaby({ premiumExpiresAt: null })] });
+
+  await pressControl('radio', '30 days');
+
+  expect(screen.queryByText('Daily average')).toBeNull();
+  expect(screen.getByRole('button', { name: /Premium/ })).toBeVisible();
+});

@@ -1,3 +1,26 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DevelopmentSection } from './DevelopmentSection';
+import { KnowledgeSection } from './KnowledgeSection';
+import { Screen } from '../../components/screen/Screen';
+import { TabHeader } from '../../components/screen/ScreenHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
+
+const SECTIONS = ['development', 'knowledge'] as const;
+
 export function LearnScreen() {
-  return null;
+  const { t } = useTranslation();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('development');
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Learn')} />}>
+      <SegmentedControl
+        label={t('learn.section.label')}
+        options={SECTIONS.map((value) => ({ value, label: t(`learn.section.${value}`) }))}
+        value={section}
+        onChange={setSection}
+      />
+      {section === 'development' ? <DevelopmentSection /> : <KnowledgeSection />}
+    </Screen>
+  );
 }

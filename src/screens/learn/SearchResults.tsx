@@ -1,0 +1,62 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ArticleRow } from './ArticleRow';
+import { useArticleBodies } from './useArticleBodies';
+import { EmptyState } from '../../components/EmptyState';
+import { ListGroup } from '../../components/ListGroup';
+import { NoticeCard } from '../../components/NoticeCard';
+import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { ARTICLES } from '../../data/articles/catalog';
+import { buildSearchIndex, searchIndex } from '../../domain/articles/search';
+
+const HEADING_FIELDS = ['title', 'summary', 'tags'] as const;
+
+export function SearchResults({ query, onClear }: { query: string; onClear: () => void }) {
+  const { t } = useTranslation();
+  const { bodies, hasFailed, retryRead } = useArticleBodies(ARTICLES);
+  const index = useMemo(
+    () =>
+      buildSearchIndex(
+        ARTICLES.map(({ id }, articleIndex) => ({
+          item: id,
+          heading: HEADING_FIELDS.map((field) => t(`learn.articles.${id}.${field}`)).join(' '),
+          body: bodies?.[articleIndex] ?? '',
+        })),
+      ),
+    [t, bodies],
+  );
+  const articleIds = searchIndex(index, query);
+
+  if (!bodies && !hasFailed && articleIds.length === 0) return <Skeleton heights={[64, 64, 64]} />;
+  return (
+    <>
+      {hasFailed && (
+        <NoticeCard
+          icon="alert-outline"
+          title={t('learn.search.titlesOnly')}
+          actions={[{ label: t('common.retry'), onPress: retryRead }]}
+        />
+      )}
+      {articleIds.length === 0 ? (
+        <EmptyState
+          icon="magnify"
+          message={t('learn.search.empty')}
+          action={{ label: t('learn.search.showAll'), onPress: onClear }}
+        />
+      ) : (
+        <>
+          <Text aria-live="polite" variant="overline" color="textSecondary">
+            {t('learn.search.resultCount', { count: articleIds.length })}
+          </Text>
+          <ListGroup>
+            {articleIds.map((id) => (
+              <ArticleRow key={id} articleId={id} />
+            ))}
+          </ListGroup>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { IconTileProps } from '../../components/IconTile';
+import type { ArticleId } from '../../data/articles/catalog';
+
+export const ARTICLE_APPEARANCE: Record<ArticleId, Pick<IconTileProps, 'icon' | 'tone'>> = {
+  newbornSleep: { icon: 'baby-face-outline', tone: 'feeding' },
+  dayAndNight: { icon: 'white-balance-sunny', tone: 'notice' },
+  firstRhythm: { icon: 'waves', tone: 'diaper' },
+  regression4Months: { icon: 'creation', tone: 'night' },
+  fourToThreeNaps: { icon: 'sleep', tone: 'nap' },
+  regression6Months: { icon: 'sprout', tone: 'notice' },
+  threeToTwoNaps: { icon: 'sleep', tone: 'nap' },
+  regression8Months: { icon: 'baby', tone: 'diaper' },
+  separationAnxiety: { icon: 'heart-outline', tone: 'feeding' },
+  regression12Months: { icon: 'cake-variant-outline', tone: 'notice' },
+  twoToOneNap: { icon: 'sleep', tone: 'nap' },
+  regression18Months: { icon: 'teddy-bear', tone: 'feeding' },
+  bedtimeStalling: { icon: 'cup-water', tone: 'diaper' },
+  regression24Months: { icon: 'lamp-outline', tone: 'notice' },
+  cribToBed: { icon: 'bed-outline', tone: 'night' },
+  endOfNaps: { icon: 'sleep-off', tone: 'nap' },
+  safeSleep: { icon: 'shield-check-outline', tone: 'success' },
+  whenToGetHelp: { icon: 'medical-bag', tone: 'error' },
+  howMuchSleep: { icon: 'chart-donut', tone: 'night' },
+  sleepCues: { icon: 'eye-outline', tone: 'diaper' },
+  bedtimeRoutine: { icon: 'book-open-page-variant-outline', tone: 'nap' },
+  nightFeeds: { icon: 'baby-bottle-outline', tone: 'feeding' },
+  shortNaps: { icon: 'timer-sand', tone: 'nap' },
+  earlyWaking: { icon: 'weather-sunset-up', tone: 'notice' },
+  daycare: { icon: 'toy-brick-outline', tone: 'feeding' },
+  travelAndClockChanges: { icon: 'airplane', tone: 'diaper' },
+};

@@ -1,3 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { InviteSection } from './InviteSection';
+import { LeaveBabyButton } from './LeaveBabyButton';
+import { MemberList } from './MemberList';
+import { NoticeCard } from '../../components/NoticeCard';
+import { Screen } from '../../components/screen/Screen';
+import { StackHeader } from '../../components/screen/ScreenHeader';
+import { ScreenIntro } from '../../components/screen/ScreenIntro';
+import { useBaby, useBabySelector } from '../../hooks/useBaby';
+import { selectIsOwner } from '../../store/babies/babySelectors';
+
 export function SharingScreen() {
-  return null;
+  const { t } = useTranslation();
+  const { id, name } = useBaby();
+  const isOwner = useBabySelector(selectIsOwner);
+  return (
+    <Screen key={id} header={<StackHeader title={t('more.Sharing.title')} />}>
+      <ScreenIntro
+        icon="account-heart-outline"
+        title={t('sharing.title', { name })}
+        message={t('sharing.message')}
+      />
+      {isOwner ? (
+        <InviteSection />
+      ) : (
+        <NoticeCard icon="account-key-outline" tone="nap" title={t('sharing.ownerInvites')} />
+      )}
+      <MemberList />
+      {!isOwner && <LeaveBabyButton />}
+    </Screen>
+  );
 }

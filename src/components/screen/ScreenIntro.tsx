@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+
+import { applyOpacity, type Tone } from '../../theme/colors';
+import { useTheme } from '../../theme/theme';
+import { radii, spacing } from '../../theme/tokens';
+import { Icon, type IconName } from '../Icon';
+import { Column } from '../Layout';
+import { Text } from '../Text';
+
+interface ScreenIntroProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+}
+
+/** The centered icon, title and explanation at the top of a screen. */
+export function ScreenIntro({ icon, tone = 'nap', title, message }: ScreenIntroProps) {
+  const { colors } = useTheme();
+  const backgroundColor = applyOpacity(colors[tone], 0.13);
+  return (
+    <Column gap="xs" style={styles.intro}>
+      <Column align="center" justify="center" style={[styles.circle, { backgroundColor }]}>
+        <Icon name={icon} size={36} color={tone} />
+      </Column>
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { padding: spacing.sm },
+  circle: { alignSelf: 'center', width: 72, height: 72, marginBottom: spacing.sm, borderRadius: radii.pill },
+});

@@ -23,8 +23,8 @@ async function openSettings(system) {
   return services;
 }
 
-const turnOffSwitch = async (name) =>
-  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', false);
+// Testing Library's role query recognizes only the iOS switch.
+const turnOffSwitch = async (name) => fireEvent(await screen.findByLabelText(name), 'valueChange', false);
 
 describe('Today', () => {
   it('schedules reminders once the user allows them', async () => {

@@ -1,6 +1,12 @@
+import { createBillingServer } from './billingServer';
 import type { BillingService } from './billingService';
+import { createBillingService } from './createBillingService';
+import { requireStoreBillingModule } from '../../../modules/store-billing';
 import type { FirebaseClient } from '../firebase/firebaseClient';
 
-export function createStoreBillingService(_client: FirebaseClient): BillingService {
-  return {};
+export function createStoreBillingService(
+  client: FirebaseClient,
+  storeModule = requireStoreBillingModule(),
+): BillingService {
+  return createBillingService(createBillingServer(client), storeModule);
 }

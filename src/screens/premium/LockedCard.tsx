@@ -1,8 +1,9 @@
-import { Button } from '../../components/Button';
+import { useLockedContent } from './useLockedContent';
+import { NoticeCard } from '../../components/NoticeCard';
 import type { PremiumFeature } from '../../domain/premium/access';
-import { useAppNavigation } from '../../navigation/routes';
 
-export function LockedCard(_props: { feature: PremiumFeature }) {
-  const navigation = useAppNavigation();
-  return <Button label="See Premium" onPress={() => navigation.navigate('Premium')} />;
+/** Stands among free content where a locked feature would continue. */
+export function LockedCard({ feature }: { feature: PremiumFeature }) {
+  const { action, ...content } = useLockedContent(feature);
+  return <NoticeCard {...content} tone="nap" actions={[action]} />;
 }

@@ -1,8 +1,8 @@
-import { Button } from '../../components/Button';
+import { useLockedContent } from './useLockedContent';
+import { EmptyState } from '../../components/EmptyState';
 import type { PremiumFeature } from '../../domain/premium/access';
-import { useAppNavigation } from '../../navigation/routes';
 
-export function LockedState(_props: { feature: PremiumFeature }) {
-  const navigation = useAppNavigation();
-  return <Button label="See Premium" onPress={() => navigation.navigate('Premium')} />;
+/** Fills a screen's body in place of a locked feature. */
+export function LockedState({ feature }: { feature: PremiumFeature }) {
+  return <EmptyState {...useLockedContent(feature)} />;
 }

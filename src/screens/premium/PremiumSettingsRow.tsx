@@ -1,3 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePremiumStatus } from './usePremiumStatus';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { useAppNavigation } from '../../navigation/routes';
+
 export function PremiumSettingsRow() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { summary } = usePremiumStatus();
+  return (
+    <ListRow
+      leading={<IconTile icon="star-four-points-outline" tone="notice" />}
+      title={t('premium.name')}
+      subtitle={summary}
+      onPress={() => navigation.navigate('Premium')}
+    />
+  );
 }

@@ -1,29 +1,23 @@
+import { memoize } from 'es-toolkit/function';
 import { IANAZone } from 'luxon';
 
 import { wrapMinuteOfDay, type CalendarDate } from './calendar';
 import { DAY_MINUTES, DAY_MS, MINUTE_MS, type Interval } from './duration';
 
-const offsetCache = new Map<string, number>();
-
 function readOffsetMs(instant: number, timeZone: string): number {
   return IANAZone.create(timeZone).offset(instant) * MINUTE_MS;
 }
 
-/** Each zone lookup calls `Intl`, which is slow on Hermes, so offsets are cached per UTC day. */
-function getDayStartOffsetMs(dayIndex: number, timeZone: string): number {
-  const key = `${timeZone}:${dayIndex}`;
-  let offsetMs = offsetCache.get(key);
-  if (offsetMs === undefined) {
-    offsetMs = readOffsetMs(dayIndex * DAY_MS, timeZone);
-    offsetCache.set(key, offsetMs);
-  }
-  return offsetMs;
-}
+/** Each zone lookup calls `Intl`, which is slow on Hermes, so offsets are cached per zone and UTC day. */
+const getOffsetLookup = memoize((timeZone: string) =>
+  memoize((dayIndex: number) => readOffsetMs(dayIndex * DAY_MS, timeZone)),
+);
 
 export function getOffsetMs(instant: number, timeZone: string): number {
+  const getDayStartOffsetMs = getOffsetLookup(timeZone);
   const dayIndex = Math.floor(instant / DAY_MS);
-  const offsetMs = getDayStartOffsetMs(dayIndex, timeZone);
-  const hasTransition = offsetMs !== getDayStartOffsetMs(dayIndex + 1, timeZone);
+  const offsetMs = getDayStartOffsetMs(dayIndex);
+  const hasTransition = offsetMs !== getDayStartOffsetMs(dayIndex + 1);
   return hasTransition ? readOffsetMs(instant, timeZone) : offsetMs;
 }
 

@@ -6,6 +6,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { EVENT_APPEARANCE } from '../../components/eventAppearance';
 import { EVENT_TYPES } from '../../domain/events/event';
 import type { HistoryFilter } from '../../domain/history/historyItems';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { spacing } from '../../theme/tokens';
 
 export const TYPE_APPEARANCE = {
@@ -21,6 +22,7 @@ interface FilterChipsProps {
 
 export function FilterChips({ value, onChange }: FilterChipsProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.container}>
       <ChipRow label={t('history.filter')}>
@@ -28,7 +30,8 @@ export function FilterChips({ value, onChange }: FilterChipsProps) {
         {EVENT_TYPES.map((type) => (
           <Chip
             key={type}
-            {...TYPE_APPEARANCE[type]}
+            tone={TYPE_APPEARANCE[type].tone}
+            icon={isCompact ? undefined : TYPE_APPEARANCE[type].icon}
             label={t(`common.eventType.${type}`)}
             isSelected={value === type}
             onPress={() => onChange(type)}

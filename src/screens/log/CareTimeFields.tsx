@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { InstantField } from './InstantField';
 import { RecentTimeChips } from './RecentTimeChips';
 import { Column } from '../../components/Layout';
+import { spacing } from '../../theme/tokens';
 
 interface CareTimeFieldsProps {
   value: number;
@@ -14,10 +16,11 @@ interface CareTimeFieldsProps {
 export function CareTimeFields({ value, error, onChange }: CareTimeFieldsProps) {
   const { t } = useTranslation();
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.fields}>
       <InstantField
         label={t('log.time')}
         icon="clock-outline"
+        canHideLabel
         value={value}
         error={error}
         onChange={onChange}
@@ -26,3 +29,8 @@ export function CareTimeFields({ value, error, onChange }: CareTimeFieldsProps) 
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chips' touch targets already extend below their visible edge.
+  fields: { marginBottom: -spacing.xs },
+});

@@ -15,7 +15,7 @@ import {
 
 const KIND_ICONS: Record<DiaperKind, IconName> = {
   wet: 'water-outline',
-  dirty: 'emoticon-poop-outline',
+  dirty: 'liquid-spot',
   both: 'diaper-outline',
 };
 

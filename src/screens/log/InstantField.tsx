@@ -24,6 +24,8 @@ interface InstantFieldProps extends FieldProps {
   value: number | null;
   /** Shown while `value` is null. */
   placeholder?: string;
+  /** In a compact layout, omits the label that would otherwise move above the field. */
+  canHideLabel?: boolean;
   /** Chooses the date of a picked time. The default is the past occurrence nearest to the initial value. */
   resolveTime?: (minuteOfDay: number) => number;
   onChange: (instant: number) => void;
@@ -35,6 +37,7 @@ export function InstantField({
   label,
   value,
   placeholder,
+  canHideLabel,
   resolveTime,
   onChange,
   onClear,
@@ -100,7 +103,7 @@ export function InstantField({
   return (
     <FieldFrame
       {...frame}
-      label={isCompact ? label : undefined}
+      label={isCompact && !canHideLabel ? label : undefined}
       isActive={openMode !== null}
       picker={
         openMode && (

@@ -44,6 +44,7 @@ export function KindPicker<Kind extends string>({
             style={[
               styles.tile,
               { borderColor: colors.border, flexBasis: hasLargeText ? '40%' : '20%' },
+              isCompact && styles.compactTile,
               isSelected && selectedStyle,
             ]}
           >
@@ -71,5 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     borderWidth: 1,
   },
+  compactTile: { minHeight: 56, paddingVertical: spacing.xxs },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -17,7 +17,7 @@ import { useTheme } from '../../theme/theme';
 import { sizes, spacing, typography } from '../../theme/tokens';
 
 const BUTTON_SIZE = 56;
-const PLACEHOLDER = '–';
+const PLACEHOLDER = '0';
 
 interface QuantityStepperProps {
   label: string;
@@ -107,7 +107,7 @@ export function QuantityStepper({
 }
 
 const styles = StyleSheet.create({
-  controls: { width: '100%', maxWidth: 304, marginTop: spacing.xs },
+  controls: { width: '100%', maxWidth: 304 },
   value: { flexShrink: 1, minWidth: sizes.touchTarget },
   sizer: { opacity: 0, paddingHorizontal: spacing.xs },
   input: {

@@ -108,14 +108,23 @@ describe('paging', () => {
 
   it('can load again after a failure and a reconnection', async () => {
     const history = await openHistory([oldDiaper]);
-    jest
-      .spyOn(history.services.events, 'fetchRange')
-      .mockRejectedValueOnce(new AppError('offline', 'timeout'));
+    jest.spyOn(history.services.events, 'fetchRange').mockRejectedValueOnce(new Error('internal'));
     await history.loadPage();
 
     history.services.network.setIsOnline(false);
     history.services.network.setIsOnline(true);
     await history.loadAllPages();
+
+    expect(history.getEntries()).toEqual([oldDiaper]);
+  });
+
+  it('repeats a read that a connection reset interrupted', async () => {
+    const history = await openHistory([oldDiaper]);
+    jest
+      .spyOn(history.services.events, 'fetchRange')
+      .mockRejectedValueOnce(new AppError('offline', 'unavailable'));
+
+    await history.loadPage();
 
     expect(history.getEntries()).toEqual([oldDiaper]);
   });

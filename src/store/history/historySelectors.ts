@@ -30,8 +30,9 @@ import {
   selectSleeps,
 } from '../events/eventSelectors';
 import { selectHasFeature } from '../premium/premiumSelectors';
-import { selectIsOnline, selectNow } from '../runtime/runtimeSlice';
+import { selectNow } from '../runtime/runtimeSlice';
 import { createBabySelector } from '../selectorCreators';
+import { selectIsOffline } from '../sync/syncSelectors';
 import type { RootState } from '../types';
 
 /** The cache's remaining days give the oldest sleeps their context, and keep loaded pages valid overnight. */
@@ -110,11 +111,11 @@ function selectHasEntriesBeforeRecent(state: RootState, baby: Baby, filter: Hist
 
 function selectLoadStatus(state: RootState, baby: Baby, filter: HistoryFilter): HistoryStatus {
   const status = selectOlderLog(state, baby, filter)?.status ?? 'idle';
-  return status === 'complete' || selectIsOnline(state) ? status : 'offline';
+  return status !== 'complete' && selectIsOffline(state) ? 'offline' : status;
 }
 
 export function selectHistoryStatus(state: RootState, baby: Baby, filter: HistoryFilter): HistoryStatus {
-  if (!selectIsLogLoaded(state, baby)) return selectIsOnline(state) ? 'loading' : 'offline';
+  if (!selectIsLogLoaded(state, baby)) return selectIsOffline(state) ? 'offline' : 'loading';
   const status = selectLoadStatus(state, baby, filter);
   if (selectHasFullHistory(state, baby)) return status;
   const mayHaveOlderEntries =

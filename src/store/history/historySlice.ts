@@ -1,4 +1,4 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Baby } from '../../domain/baby/baby';
 import type { ErrorCode } from '../../domain/errors';
@@ -10,6 +10,7 @@ import { removeBaby } from '../babies/babiesSlice';
 import { getCacheStart, receiveRevisions } from '../events/eventCacheSlice';
 import { enqueueRevisions } from '../events/outboxSlice';
 import { setIsOnline, setNow } from '../runtime/runtimeSlice';
+import { setIsDisconnected } from '../sync/syncStatusSlice';
 
 /** The loaded days of one baby and filter from `start` to `end`. The event cache supplies the days after. */
 export interface OlderLog extends Interval {
@@ -109,7 +110,7 @@ export const historySlice = createSlice({
         // After a few days, the event cache no longer reaches back to the log's end.
         removeLogs(state, (log) => log.end - SLEEP_CONTEXT_MS < getCacheStart(now)),
       )
-      .addCase(setIsOnline, (state) => {
+      .addMatcher(isAnyOf(setIsOnline, setIsDisconnected), (state) => {
         for (const log of Object.values(state)) if (log.status === 'failed') log.status = 'idle';
       });
   },

@@ -1,3 +1,5 @@
+import { retry } from 'es-toolkit/function';
+
 import { selectCachedEntries, selectOlderLog, selectOlderLogEnd } from './historySelectors';
 import { beginPageLoad, failPageLoad, receivePage } from './historySlice';
 import type { Baby } from '../../domain/baby/baby';
@@ -11,9 +13,17 @@ import {
   PAGE_DAYS,
   type HistoryPage,
 } from '../../domain/history/historyPage';
+import { SECOND_MS } from '../../domain/time/duration';
 import type { EventCollection } from '../../services/events/eventService';
 import { selectCachedCollection } from '../events/eventSelectors';
 import type { AppThunk, RootState } from '../types';
+
+/** Sync resets the connection on reconnect and on foreground, which fails any read in flight. */
+const RETRY_OPTIONS = {
+  retries: 2,
+  delay: SECOND_MS / 2,
+  shouldRetry: (error: unknown) => getErrorCode(error) === 'offline',
+};
 
 function selectCachedRevisions(state: RootState, collections: EventCollection[]): BabyEvent[] {
   return collections.flatMap((collection) =>
@@ -58,7 +68,7 @@ export function loadOlderPage(baby: Baby, filter: HistoryFilter): AppThunk<Promi
     const request = { baby, filter, end: log?.start ?? selectOlderLogEnd(getState(), baby, filter) };
     dispatch(beginPageLoad(request));
     try {
-      const page = await dispatch(fetchOlderPage(baby, filter, request.end));
+      const page = await retry(() => dispatch(fetchOlderPage(baby, filter, request.end)), RETRY_OPTIONS);
       dispatch(receivePage({ ...request, page }));
     } catch (error) {
       dispatch(failPageLoad({ ...request, errorCode: getErrorCode(error) }));

@@ -1,6 +1,13 @@
 import { test } from '@playwright/test';
 
-import { createLastNight, createSleepToday, openFamily, pickValue, pressButton } from '../support/browser';
+import {
+  createLastNight,
+  createSleepToday,
+  getTimeToday,
+  openFamily,
+  pickValue,
+  pressButton,
+} from '../support/browser';
 import { captureScreen } from '../support/screenshot';
 
 test('log sheet: sleep', async ({ page }) => {
@@ -18,4 +25,38 @@ test('log sheet: sleep', async ({ page }) => {
 
   await pressButton(page, /Nap 1/);
   await captureScreen(page, 'log-sleep-edit');
+});
+
+test('log sheet: feeding, diaper and night waking', async ({ page }) => {
+  const bottle = {
+    type: 'feeding',
+    time: getTimeToday('08:56'),
+    kind: 'bottle',
+    amountMl: 120,
+    durationMin: null,
+    note: null,
+  } as const;
+  await openFamily(page, { events: [createLastNight(), createSleepToday('10:00', '11:00'), bottle] });
+  await captureScreen(page, 'log-summary', { isFullHeight: true });
+
+  await pressButton(page, 'Feeding');
+  await captureScreen(page, 'log-bottle');
+
+  await page.getByLabel('Amount in ml').fill('1250');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'log-bottle-error');
+
+  await page.getByRole('radio', { name: 'Right' }).click();
+  await captureScreen(page, 'log-breast');
+
+  await page.getByRole('radio', { name: 'Diaper' }).click();
+  await pressButton(page, 'Discard');
+  await captureScreen(page, 'log-diaper');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, /^07:00/);
+  await captureScreen(page, 'log-night');
+
+  await pressButton(page, 'Add a night waking');
+  await captureScreen(page, 'log-night-waking');
 });

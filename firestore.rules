@@ -23,6 +23,11 @@ service cloud.firestore {
       return value is string && value.size() >= minLength && value.size() <= maxLength;
     }
 
+    // Counts code points, as the forms do; `size()` counts an emoji as two.
+    function isUserText(value, maxLength) {
+      return value is string && value.matches('(?s).{1,' + string(maxLength) + '}');
+    }
+
     function isInteger(value, min, max) {
       return value is int && value >= min && value <= max;
     }
@@ -50,7 +55,7 @@ service cloud.firestore {
                                    'remindersEnabled', 'reminderLeadMin', 'acknowledgedStages'])
           && data.id == userId
           && isText(data.email, 3, 320)
-          && isText(data.displayName, 1, 40)
+          && isUserText(data.displayName, 40)
           && isInstant(data.createdAt)
           && data.locale in ['en', 'es', 'fr']
           && data.pushEnabled is bool
@@ -103,7 +108,7 @@ service cloud.firestore {
       function isValidProfileUpdate(data) {
         return data.diff(resource.data).affectedKeys().hasOnly(['name', 'birthDate', 'dueDate', 'wakeTime',
             'bedWindowStart', 'bedWindowEnd', 'timeZone', 'scheduleMode', 'napCountOverride'])
-          && isText(data.name, 1, 40)
+          && isUserText(data.name, 40)
           && isCalendarDate(data.birthDate)
           && (data.dueDate == null || isCalendarDate(data.dueDate))
           && isClockTime(data.wakeTime)
@@ -125,7 +130,7 @@ service cloud.firestore {
         }
 
         function hasValidNote(data, maxLength) {
-          return data.note == null || (!data.deleted && isText(data.note, 1, maxLength));
+          return data.note == null || (!data.deleted && isUserText(data.note, maxLength));
         }
 
         function hasValidMetadata(data) {

@@ -1,1 +1,1 @@
-export {};
+export { removeSupersededRevisions } from './removeSupersededRevisions';

@@ -1,0 +1,208 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { disableNetwork, setLogLevel } from 'firebase/firestore';
+
+import { createEmulatorBackend, waitUntil } from './emulatorBackend';
+import { createTestDevice } from './testDevice';
+import { compactEvent } from '../../functions/src/events/removeSupersededRevisions';
+import { createSleepContent } from '../../src/domain/events/event';
+import { HOUR_MS } from '../../src/domain/time/duration';
+import { selectRunningSleep, selectSleepEvents } from '../../src/store/events/eventSelectors';
+import { toggleSleep } from '../../src/store/events/sleepThunks';
+import { closeEmulatorClients, createSignedInClient } from '../support/emulatorClient';
+import { createEvent } from '../support/fixtures';
+
+/** How long a test waits to conclude that the SDK reports nothing. */
+const SILENCE_MS = 500;
+
+async function connectOwner() {
+  const backend = await createEmulatorBackend();
+  const collection = { babyId: backend.baby.id, type: 'diaper' };
+  const createDiaper = (fields) =>
+    createEvent(
+      { type: 'diaper', time: 1000, kind: 'wet', note: null },
+      { ...collection, updatedBy: backend.owner.id, ...fields },
+    );
+  return { ...(await createSignedInClient(backend.owner)), backend, collection, createDiaper };
+}
+
+const createObserver = () => ({ onValue: jest.fn(), onError: jest.fn() });
+const getReceivedRevisions = ({ onValue }) => onValue.mock.calls.flatMap(([batch]) => batch.revisions);
+
+// The SDK logs each refused write.
+beforeAll(() => setLogLevel('silent'));
+afterAll(closeEmulatorClients);
+
+it('lets an offline member end the sleep that the owner started', async () => {
+  const backend = await createEmulatorBackend();
+  const ownerPhone = await createTestDevice(backend, backend.owner);
+  const memberPhone = await createTestDevice(backend, backend.member);
+  try {
+    await ownerPhone.logEvent(createSleepContent(Date.now() - HOUR_MS, null));
+    await waitUntil(() => expect(memberPhone.select(selectRunningSleep)).toBeDefined());
+
+    await memberPhone.setIsOnline(false);
+    memberPhone.getStore().dispatch(toggleSleep(backend.baby));
+    await memberPhone.restartApp();
+    await memberPhone.setIsOnline(true);
+
+    await waitUntil(() =>
+      expect(ownerPhone.select(selectSleepEvents)).toMatchObject([
+        { end: expect.any(Number), loggedBy: backend.owner.id, updatedBy: backend.member.id },
+      ]),
+    );
+  } finally {
+    await Promise.all([ownerPhone.closeApp(), memberPhone.closeApp()]);
+  }
+});
+
+describe('permission-denied', () => {
+  it('follows a stale write', async () => {
+    const { events, createDiaper } = await connectOwner();
+    await events.writeRevision(createDiaper({ id: 'event', updatedAt: 2 }));
+
+    await expect(events.writeRevision(createDiaper({ id: 'event', updatedAt: 1 }))).rejects.toMatchObject({
+      code: 'permissionDenied',
+    });
+  });
+
+  it('follows a read after a sign-out', async () => {
+    const { auth, events, collection } = await connectOwner();
+
+    await auth.signOut();
+
+    await expect(events.fetchRevisions(collection, 'event')).rejects.toMatchObject({
+      code: 'permissionDenied',
+    });
+  });
+});
+
+describe('offline', () => {
+  async function connectOfflineOwner() {
+    const owner = await connectOwner();
+    await disableNetwork(owner.client.firestore);
+    return owner;
+  }
+
+  it('does not report an empty list of memberships', async () => {
+    const { babies, user } = await connectOfflineOwner();
+    const observer = createObserver();
+
+    babies.subscribeToMemberships(user.id, observer);
+    await delay(SILENCE_MS);
+
+    expect(observer.onValue).not.toHaveBeenCalled();
+  });
+
+  it('rejects the initial load', async () => {
+    const { events, collection } = await connectOfflineOwner();
+
+    await expect(events.fetchInitial(collection, 0)).rejects.toMatchObject({ code: 'offline' });
+  });
+
+  it('keeps a write pending until the connection is reset', async () => {
+    const { events, createDiaper } = await connectOfflineOwner();
+    const write = events.writeRevision(createDiaper()).then(() => 'acknowledged');
+    expect(await Promise.race([write, delay(SILENCE_MS, 'pending')])).toBe('pending');
+
+    await events.resetConnection();
+
+    expect(await write).toBe('acknowledged');
+  });
+
+  it('reports the connection as down until it is reset', async () => {
+    const { events, user } = await connectOfflineOwner();
+    const observer = createObserver();
+    events.subscribeToConnection(user.id, observer);
+    await waitUntil(() => expect(observer.onValue).toHaveBeenLastCalledWith(false));
+
+    await events.resetConnection();
+
+    await waitUntil(() => expect(observer.onValue).toHaveBeenLastCalledWith(true));
+  });
+});
+
+it('keeps syncing after two resets at once, as when the network and the app return together', async () => {
+  const { events, collection, createDiaper } = await connectOwner();
+  const observer = createObserver();
+  events.subscribeToChanges(collection, 0, observer);
+  const diaper = createDiaper();
+
+  await Promise.all([events.writeRevision(diaper), events.resetConnection(), events.resetConnection()]);
+  await delay(SILENCE_MS);
+
+  expect(await events.fetchRevisions(collection, diaper.id)).toEqual([diaper]);
+});
+
+describe('query', () => {
+  it('completes when a reset interrupts it', async () => {
+    const { events, collection } = await connectOwner();
+    const load = events.fetchInitial(collection, 0);
+    await delay(0);
+
+    await events.resetConnection();
+
+    expect(await load).toEqual({ revisions: [], cursor: 0, importCursor: 0 });
+  });
+
+  it('omits a pending write that the server then refuses', async () => {
+    const { events, collection, createDiaper } = await connectOwner();
+
+    const [, load] = await Promise.allSettled([
+      events.writeRevision(createDiaper({ kind: 'invalid' })),
+      events.fetchInitial(collection, 0),
+    ]);
+
+    expect(load.value.revisions).toEqual([]);
+  });
+});
+
+it('reports only the imported events from the start bound on', async () => {
+  const { events, collection, createDiaper } = await connectOwner();
+  const recent = createDiaper({ source: 'import', time: 2000 });
+  const others = [createDiaper({ source: 'import', time: 1999 }), createDiaper({ time: 2000 })];
+  await Promise.all([recent, ...others].map(events.writeRevision));
+  const observer = createObserver();
+
+  events.subscribeToImports(collection, { cursor: 0, start: 2000 }, observer);
+
+  await waitUntil(() => expect(getReceivedRevisions(observer)).toEqual([recent]));
+});
+
+describe('removeSupersededRevisions', () => {
+  /** The owner's tombstone arrives first, and then the member's edit that it supersedes. */
+  async function writeConflictingRevisions() {
+    const { backend, events, collection, createDiaper } = await connectOwner();
+    const member = await createSignedInClient(backend.member);
+    const tombstone = createDiaper({ id: 'event', deleted: true });
+    await events.writeRevision(tombstone);
+    const { cursor } = await events.fetchInitial(collection, 0);
+    await member.events.writeRevision(
+      createDiaper({ id: 'event', updatedBy: backend.member.id, note: 'private' }),
+    );
+    return { backend, events, collection, tombstone, cursor };
+  }
+
+  it('leaves only the latest revision', async () => {
+    const { backend, tombstone } = await writeConflictingRevisions();
+
+    await waitUntil(async () => expect(await backend.readRevisions()).toEqual([tombstone]));
+  });
+
+  it('sends the latest revision again to a listener that has passed it', async () => {
+    const { events, collection, tombstone, cursor } = await writeConflictingRevisions();
+    const observer = createObserver();
+
+    events.subscribeToChanges(collection, cursor, observer);
+
+    await waitUntil(() => expect(getReceivedRevisions(observer)).toContainEqual(tombstone));
+  });
+
+  it('has the same result when it runs twice at once', async () => {
+    const { backend, tombstone } = await writeConflictingRevisions();
+
+    await Promise.all([compactEvent(tombstone), compactEvent(tombstone)]);
+
+    expect(await backend.readRevisions()).toEqual([tombstone]);
+  });
+});

@@ -53,6 +53,13 @@ test('sharing as the owner', async ({ page }) => {
 
   await pressButton(page, /^Sam/);
   await captureScreen(page, 'sharing-member-sheet');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await page.context().setOffline(true);
+  await pressButton(page, /^Sharing/);
+  await expect(page.getByText('Connect to see or create invite codes.')).toBeVisible();
+  await captureScreen(page, 'sharing-offline');
 });
 
 test('sharing and settings as a member', async ({ page }) => {

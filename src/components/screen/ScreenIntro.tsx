@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { applyOpacity, type Tone } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
@@ -14,16 +15,19 @@ interface ScreenIntroProps {
   message: string;
 }
 
-/** The centered icon, title and explanation at the top of a screen. */
+/** The centered icon, title and explanation at the top of a screen. A compact layout omits the icon. */
 export function ScreenIntro({ icon, tone = 'nap', title, message }: ScreenIntroProps) {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const backgroundColor = applyOpacity(colors[tone], 0.13);
   return (
     <Column gap="xs" style={styles.intro}>
-      <Column align="center" justify="center" style={[styles.circle, { backgroundColor }]}>
-        <Icon name={icon} size={36} color={tone} />
-      </Column>
-      <Text role="heading" variant="title" align="center">
+      {!isCompact && (
+        <Column align="center" justify="center" style={[styles.circle, { backgroundColor }]}>
+          <Icon name={icon} size={36} color={tone} />
+        </Column>
+      )}
+      <Text role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
         {title}
       </Text>
       <Text color="textSecondary" align="center">

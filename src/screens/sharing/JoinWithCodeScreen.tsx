@@ -43,10 +43,7 @@ export function JoinWithCodeScreen() {
   }
 
   return (
-    <Screen
-      header={<StackHeader title={t('babySetup.joinWithCode')} />}
-      footer={<Button label={t('sharing.join.submit')} isLoading={isPending} onPress={submitForm} />}
-    >
+    <Screen header={<StackHeader title={t('babySetup.joinWithCode')} />}>
       <ScreenIntro
         icon="email-heart-outline"
         title={t('sharing.join.title')}
@@ -65,6 +62,7 @@ export function JoinWithCodeScreen() {
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}
       />
+      <Button label={t('sharing.join.submit')} isLoading={isPending} onPress={submitForm} />
       <NoticeCard
         icon="help-circle-outline"
         tone="nap"

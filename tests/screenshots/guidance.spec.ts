@@ -95,3 +95,11 @@ test('guidance: long naps', async ({ page }) => {
   await captureScreen(page, 'amount-card-day-sleep');
   await capturePushedScreen(page, /^Sleep, last 24/, 'amount-over');
 });
+
+test('guidance: free tier', async ({ page }) => {
+  const baby = { premiumExpiresAt: null };
+  await openFamily(page, { ageWeeks: 40, now: getTimeToday('08:30'), events: [createLastNight()], baby });
+  await captureScreen(page, 'advice-free-tier');
+  await pressButton(page, /Watch for yawns/);
+  await captureFullScreen(page, 'advice-sheet-free-tier');
+});

@@ -1,18 +1,14 @@
 import { getNapCountOptions, suggestNapCount } from './napCount';
-import { repeatDailySleeps } from '../../../tests/support/dailySleeps';
-import { createBaby, createPlanInput, TODAY } from '../../../tests/support/fixtures';
+import { createBaby, createPlanInput, repeatRoutine, TODAY } from '../../../tests/support/fixtures';
 
-const ONE_NAP = [['12:00', '14:00']];
-const TWO_NAPS = [
-  ['10:00', '11:00'],
-  ['14:30', '15:30'],
-];
+const ONE_NAP = '12:00-14:00';
+const TWO_NAPS = '10:00-11:00 14:30-15:30';
 
-const getSuggestion = (naps, dayCount, baby) =>
-  suggestNapCount(
-    createPlanInput({ ...baby, sleeps: repeatDailySleeps(naps, dayCount), now: '08:00' }),
-    TODAY,
-  );
+function getSuggestion(naps, fullDayCount, baby) {
+  // The routine's first day has no night before it.
+  const sleeps = repeatRoutine(`${naps} 19:30-07:00`, fullDayCount + 1);
+  return suggestNapCount(createPlanInput({ ...baby, sleeps, now: '08:00' }), TODAY);
+}
 
 it.each([
   [12, []],
@@ -46,8 +42,8 @@ it.each([
   ['the log matches the plan', TWO_NAPS, 7, { ageWeeks: 56 }],
   ['the log only followed the previous stage’s plan', TWO_NAPS, 7, { ageWeeks: 61 }],
   ['the baby is far too young for the drop', ONE_NAP, 7, { ageWeeks: 45 }],
-  ['a gap suggests an unlogged nap', [['15:00', '16:00']], 7, { ageWeeks: 56 }],
-  ['the extra nap is under 20 minutes', [['09:30', '09:40'], ...ONE_NAP], 7, { ageWeeks: 70 }],
+  ['a gap suggests an unlogged nap', '15:00-16:00', 7, { ageWeeks: 56 }],
+  ['the extra nap is under 20 minutes', `09:30-09:40 ${ONE_NAP}`, 7, { ageWeeks: 70 }],
 ])('suggests nothing when %s', (_name, naps, dayCount, baby) => {
   expect(getSuggestion(naps, dayCount, baby)).toBeNull();
 });

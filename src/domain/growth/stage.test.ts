@@ -30,6 +30,10 @@ it.each([
   expect(findUpcomingNapDrop(createBaby({ ageWeeks: 21 }), date)?.date).toBe(expectedDate);
 });
 
+it('gives no notice of a nap drop in personalized mode', () => {
+  expect(findUpcomingNapDrop(createBaby({ ageWeeks: 21, scheduleMode: 'personalized' }), TODAY)).toBeNull();
+});
+
 it('dates a nap drop from the due date', () => {
   const baby = createBaby({ birthDate: '2026-07-01', dueDate: '2026-08-12' });
 

@@ -25,10 +25,11 @@ export function getDateAtAge(dates: BirthDates, ageWeeks: number): CalendarDate 
   return addDays(getAgeOrigin(dates), ageWeeks * 7);
 }
 
-function getChangeType(before: AgeRule, after: AgeRule): StageChangeType {
+function getChangeType({ scheduleMode }: ScheduleSettings, before: AgeRule, after: AgeRule): StageChangeType {
   if (isNewbornRule(after)) return 'newStage';
   if (isNewbornRule(before)) return 'fullSchedule';
-  return after.naps < before.naps ? 'napDrop' : 'newStage';
+  // In personalized mode the log, not the date, decides when a nap is dropped.
+  return scheduleMode === 'ageBased' && after.naps < before.naps ? 'napDrop' : 'newStage';
 }
 
 /** Returns the change from the stage that starts at `previousMinWeeks` to the stage of `date`, if that is later. */
@@ -40,7 +41,12 @@ export function findStageChange(
   const after = getScheduleRule(settings, date);
   if (after.minWeeks <= previousMinWeeks) return null;
   const before = getScheduleRule(settings, getDateAtAge(settings, previousMinWeeks));
-  return { type: getChangeType(before, after), date: getDateAtAge(settings, after.minWeeks), before, after };
+  return {
+    type: getChangeType(settings, before, after),
+    date: getDateAtAge(settings, after.minWeeks),
+    before,
+    after,
+  };
 }
 
 /** Returns null in the last stage. */

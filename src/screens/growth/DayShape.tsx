@@ -9,7 +9,7 @@ import { useTheme } from '../../theme/theme';
 import { radii } from '../../theme/tokens';
 
 const APPEARANCES = {
-  sky: { height: 18, nap: 'accent', track: 'plannedOnSky', icon: 'onSky' },
+  sky: { height: 14, nap: 'accent', track: 'plannedOnSky', icon: 'onSky' },
   active: { height: 12, nap: 'nap', track: 'borderStrong', icon: 'textSecondary' },
   past: { height: 12, nap: 'borderStrong', track: 'border', icon: 'borderStrong' },
 } as const satisfies Record<string, { height: number } & Record<'nap' | 'track' | 'icon', ColorName>>;
@@ -24,14 +24,14 @@ export function DayShape({ rule, variant }: { rule: AgeRule; variant: keyof type
 
   return (
     <Row aria-hidden gap="sm">
-      <Icon name="white-balance-sunny" size={height + 2} color={icon} />
+      <Icon name="white-balance-sunny" size={height + 4} color={icon} />
       <Column isFlexible justify="center" style={{ height }}>
         <View style={[styles.track, { backgroundColor: colors[track] }]} />
         {napOffsets.map((offset) => (
           <View key={offset} style={[styles.nap, napStyle, { left: toPercentage(offset) }]} />
         ))}
       </Column>
-      <Icon name="moon-waning-crescent" size={height + 2} color={icon} />
+      <Icon name="moon-waning-crescent" size={height + 4} color={icon} />
     </Row>
   );
 }

@@ -9,6 +9,7 @@ import { ErrorMessage } from '../../components/ErrorMessage';
 import { IconTile } from '../../components/IconTile';
 import { ItemText } from '../../components/ItemText';
 import { Row } from '../../components/Layout';
+import { NoticeCard } from '../../components/NoticeCard';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { getScheduleRule } from '../../domain/age/ageRule';
@@ -40,6 +41,17 @@ export function NapCountSetting() {
   const selectedOption = findOption(isPending ? requestedCount : napCount);
   if (!selectedOption) return null;
   const selectedCount = selectedOption.rule.naps;
+
+  if (baby.scheduleMode === 'personalized') {
+    return (
+      <NoticeCard
+        icon="sleep"
+        tone="nap"
+        title={t('growth.fact.naps')}
+        message={t('growth.napCount.personalized', { name: baby.name })}
+      />
+    );
+  }
 
   function changeNapCount(count: number) {
     const option = findOption(count);

@@ -3,13 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { DayShape } from './DayShape';
 import { STAGE_FACTS, useStageText } from './useStageText';
-import { NightSky } from '../../components/illustrations/NightSky';
 import { Waves } from '../../components/illustrations/Waves';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
+import { SkyCard } from '../../components/SkyCard';
 import { Text } from '../../components/Text';
 import type { AgeRule } from '../../domain/age/ageRule';
-import { useTheme } from '../../theme/theme';
-import { radii, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 
 interface StageHeroProps {
   label: string;
@@ -20,10 +19,20 @@ interface StageHeroProps {
 /** The shape and figures of a typical day under `rule`. */
 export function StageHero({ label, headline, rule }: StageHeroProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const facts = useStageText().formatFacts(rule);
+  const figures = STAGE_FACTS.map(({ key }) => (
+    <Column key={key} accessible align="center">
+      <Text variant="subheading" color="onSky">
+        {facts[key]}
+      </Text>
+      <Text variant="caption" color="onSkySecondary">
+        {t(`growth.shortFact.${key}`)}
+      </Text>
+    </Column>
+  ));
+
   return (
-    <NightSky style={styles.card}>
+    <SkyCard figures={figures}>
       <Column gap="xl" style={styles.scene}>
         <Waves height={36} />
         <Column accessible gap="xs">
@@ -36,29 +45,10 @@ export function StageHero({ label, headline, rule }: StageHeroProps) {
         </Column>
         <DayShape rule={rule} variant="sky" />
       </Column>
-      <Row
-        canWrap
-        gap="sm"
-        justify="space-evenly"
-        style={[styles.facts, { backgroundColor: colors.skyShade }]}
-      >
-        {STAGE_FACTS.map(({ key }) => (
-          <Column key={key} accessible align="center">
-            <Text variant="subheading" color="onSky">
-              {facts[key]}
-            </Text>
-            <Text variant="caption" color="onSkySecondary">
-              {t(`growth.shortFact.${key}`)}
-            </Text>
-          </Column>
-        ))}
-      </Row>
-    </NightSky>
+    </SkyCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radii.hero },
   scene: { paddingHorizontal: spacing.xl, paddingTop: spacing.xxl, paddingBottom: spacing.xxl + spacing.md },
-  facts: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DayShape } from './DayShape';
-import { useStageText } from './useStageText';
+import { STAGE_FACTS, useStageText } from './useStageText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -47,6 +47,7 @@ function StageRow({ stage, isPast, isCurrent }: StageRowProps) {
   const { colors } = useTheme();
   const { formatAgeRange, formatFacts, formatStartDate } = useStageText();
   const baby = useBaby();
+  const facts = formatFacts(stage);
   return (
     <Row accessible gap="md" align="stretch">
       <StageMarker isPast={isPast} isCurrent={isCurrent} />
@@ -66,12 +67,15 @@ function StageRow({ stage, isPast, isCurrent }: StageRowProps) {
           )}
         </Row>
         <DayShape rule={stage} variant={isPast ? 'past' : 'active'} />
-        <Text variant="caption" color="textSecondary">
-          {t('growth.guide.stageSummary', {
-            ...formatFacts(stage),
-            naps: t('growth.naps', { count: stage.naps }),
-          })}
-        </Text>
+        <Row canWrap style={styles.facts}>
+          {STAGE_FACTS.map(({ key }) => (
+            <Text key={key} variant={key === 'naps' ? 'captionStrong' : 'caption'} color="textSecondary">
+              {key === 'naps'
+                ? t('growth.naps', { count: stage.naps })
+                : t(`growth.guide.${key}`, { value: facts[key] })}
+            </Text>
+          ))}
+        </Row>
       </Card>
     </Row>
   );
@@ -95,6 +99,7 @@ export function StageList({ currentStage }: { currentStage: AgeRule }) {
 const styles = StyleSheet.create({
   line: { flex: 1, width: 2 },
   marker: { width: 20, height: 20, borderRadius: radii.pill, borderWidth: 2 },
+  facts: { columnGap: spacing.md },
   currentMarker: { borderWidth: 6 },
   card: { flex: 1, gap: spacing.sm, marginVertical: spacing.xs, padding: spacing.md },
 });

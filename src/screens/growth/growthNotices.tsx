@@ -18,7 +18,6 @@ import { useAppNavigation } from '../../navigation/routes';
 import { dismissNotice, selectIsNoticeDismissed } from '../../store/account/accountSlice';
 import { selectIsOwner } from '../../store/babies/babySelectors';
 import {
-  selectIsSuggestionSnoozed,
   selectNapCountSuggestion,
   selectUnacknowledgedStageChange,
   selectUpcomingNapDrop,
@@ -125,10 +124,10 @@ function SuggestionCard({ subject: suggestion }: { subject: NapCountSuggestion }
   );
 }
 
-const suggestionNotice = defineNotice((state, baby) => {
-  const suggestion = selectIsOwner(state, baby) ? selectNapCountSuggestion(state, baby) : null;
-  return suggestion && !selectIsSuggestionSnoozed(state, baby) ? suggestion : null;
-}, SuggestionCard);
+const suggestionNotice = defineNotice(
+  (state, baby) => (selectIsOwner(state, baby) ? selectNapCountSuggestion(state, baby) : null),
+  SuggestionCard,
+);
 
 const napDropNotice = defineNotice((state, baby) => {
   const change = selectUpcomingNapDrop(state, baby);

@@ -10,7 +10,7 @@ import { selectToday } from '../../store/babies/babySelectors';
 
 const MAX_START_SHOWN_IN_WEEKS = 26;
 const WEEKS_PER_MONTH = 52 / 12;
-const MAX_WINDOW_SHOWN_IN_MINUTES = 120;
+const MAX_WINDOW_SHOWN_IN_MINUTES = 90;
 const MAX_COUNTDOWN_DAYS = 14;
 
 export const STAGE_FACTS = [

@@ -5,8 +5,8 @@ import { DIAL_COLORS, DIAL_SIZE, SleepDial } from './SleepDial';
 import { STATUS_APPEARANCE } from './statusAppearance';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
-import { NightSky } from '../../components/illustrations/NightSky';
 import { Column, Row } from '../../components/Layout';
+import { SkyCard } from '../../components/SkyCard';
 import { Text } from '../../components/Text';
 import type { SleepAmount } from '../../domain/amount/sleepAmount';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -22,8 +22,22 @@ export function AmountHero({ amount }: { amount: SleepAmount }) {
     { kind: 'nap', minutes: amount.napMinutes },
   ] as const;
 
+  const figures = parts.map(({ kind, minutes }) => (
+    <Row key={kind} accessible gap="sm" align="stretch">
+      <View style={[styles.swatch, { backgroundColor: colors[DIAL_COLORS[kind]] }]} />
+      <Column>
+        <Text variant="caption" color="onSkySecondary">
+          {t(`sleepAmount.part.${kind}`)}
+        </Text>
+        <Text variant="subheading" color="onSky">
+          {formatDuration(minutes)}
+        </Text>
+      </Column>
+    </Row>
+  ));
+
   return (
-    <NightSky style={styles.card}>
+    <SkyCard figures={figures}>
       <View style={styles.dial}>
         <SleepDial interval={amount.interval} />
         <Column align="center" justify="space-between" style={[StyleSheet.absoluteFill, styles.face]}>
@@ -40,34 +54,12 @@ export function AmountHero({ amount }: { amount: SleepAmount }) {
           <Icon name="white-balance-sunny" size={16} color="accent" />
         </Column>
       </View>
-      <Row
-        canWrap
-        gap="sm"
-        justify="space-evenly"
-        style={[styles.legend, { backgroundColor: colors.skyShade }]}
-      >
-        {parts.map(({ kind, minutes }) => (
-          <Row key={kind} accessible gap="sm" align="stretch">
-            <View style={[styles.swatch, { backgroundColor: colors[DIAL_COLORS[kind]] }]} />
-            <Column>
-              <Text variant="caption" color="onSkySecondary">
-                {t(`sleepAmount.part.${kind}`)}
-              </Text>
-              <Text variant="subheading" color="onSky">
-                {formatDuration(minutes)}
-              </Text>
-            </Column>
-          </Row>
-        ))}
-      </Row>
-    </NightSky>
+    </SkyCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radii.hero },
   dial: { alignSelf: 'center', width: DIAL_SIZE, height: DIAL_SIZE, marginVertical: spacing.md },
   face: { paddingVertical: spacing.xxl },
-  legend: { padding: spacing.md },
   swatch: { width: 6, marginVertical: spacing.xs, borderRadius: radii.pill },
 });

@@ -6,6 +6,7 @@ import { STATUS_APPEARANCE } from './statusAppearance';
 import { TargetTrack } from './TargetBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -17,15 +18,14 @@ import { openTab } from '../../navigation/routes';
 import { selectRecentDays } from '../../store/amount/amountSelectors';
 import { FIXED_LAYOUT_FONT_SCALE } from '../../theme/tokens';
 
-function DayRow({ day: { date, totalMinutes, rule, status, isFullyLogged } }: { day: CalendarDay }) {
+function DayRow({ day: { date, totalMinutes, rule, status } }: { day: CalendarDay }) {
   const { t } = useTranslation();
   const { formatDate, formatDuration } = useFormatters();
   const { icon, tone } = STATUS_APPEARANCE[status];
+  const isComplete = status !== 'incomplete';
   const hasSleep = totalMinutes > 0;
   const total = formatDuration(totalMinutes);
-  const verdict = t(
-    status === 'incomplete' ? 'sleepAmount.week.partlyLogged' : `sleepAmount.status.${status}`,
-  );
+  const verdict = t(isComplete ? `sleepAmount.status.${status}` : 'sleepAmount.week.partlyLogged');
   const summary = hasSleep ? `${total}, ${verdict}` : t('sleepAmount.week.notLogged');
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: FIXED_LAYOUT_FONT_SCALE };
 
@@ -38,11 +38,11 @@ function DayRow({ day: { date, totalMinutes, rule, status, isFullyLogged } }: { 
         <TargetTrack
           totalMinutes={totalMinutes}
           rule={rule}
-          color={isFullyLogged ? 'primary' : 'borderStrong'}
+          color={isComplete ? 'primary' : 'borderStrong'}
         />
       </Column>
       <Row gap="xs" justify="flex-end" style={styles.total}>
-        <Text {...textProps} variant="captionStrong" color={isFullyLogged ? 'text' : 'textSecondary'}>
+        <Text {...textProps} variant="captionStrong" color={isComplete ? 'text' : 'textSecondary'}>
           {hasSleep ? total : '–'}
         </Text>
         {hasSleep && <Icon name={icon} size={16} color={tone} />}
@@ -58,6 +58,15 @@ export const RecentDays = memo(function RecentDays() {
   const onTargetCount = days.filter((day) => day.status === 'onTarget').length;
   const hasPartialDay = days.some((day) => day.status === 'incomplete' && day.totalMinutes > 0);
 
+  if (days.every((day) => day.totalMinutes === 0)) {
+    return (
+      <>
+        <SectionHeader title={t('sleepAmount.week.title')} />
+        <EmptyState icon="chart-bar" message={t('sleepAmount.week.empty')} />
+      </>
+    );
+  }
+
   return (
     <>
       <SectionHeader
@@ -65,7 +74,7 @@ export const RecentDays = memo(function RecentDays() {
         subtitle={
           judgedCount > 0
             ? t('sleepAmount.week.summary', { count: judgedCount, onTargetCount })
-            : t('sleepAmount.week.empty')
+            : t('sleepAmount.week.noFullDay')
         }
       />
       <Card>

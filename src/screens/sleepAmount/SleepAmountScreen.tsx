@@ -6,6 +6,7 @@ import { RecentDays } from './RecentDays';
 import { TargetBar } from './TargetBar';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Layout';
+import { ListGroup } from '../../components/ListGroup';
 import { NoticeCard } from '../../components/NoticeCard';
 import { Screen } from '../../components/screen/Screen';
 import { StackHeader } from '../../components/screen/ScreenHeader';
@@ -16,6 +17,7 @@ import { getMinutesOffTarget, getTargetSource } from '../../domain/amount/sleepA
 import { useBabySelector } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectSleepAmount } from '../../store/schedule/scheduleSelectors';
+import { ArticleRow } from '../learn/ArticleRow';
 
 export function SleepAmountScreen() {
   const { t } = useTranslation();
@@ -62,6 +64,10 @@ export function SleepAmountScreen() {
           {t('sleepAmount.source.caveat')}
         </Text>
       </Card>
+      <ListGroup>
+        <ArticleRow articleId="howMuchSleep" />
+        <ArticleRow articleId="whenToGetHelp" />
+      </ListGroup>
     </Screen>
   );
 }

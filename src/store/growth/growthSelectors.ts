@@ -1,6 +1,6 @@
 import { listDatesUntil } from '../../domain/amount/calendarDays';
 import type { Baby } from '../../domain/baby/baby';
-import { suggestNapCount } from '../../domain/growth/napCount';
+import { suggestNapCount, type NapCountSuggestion } from '../../domain/growth/napCount';
 import { findStageChange, findUpcomingNapDrop } from '../../domain/growth/stage';
 import { createPlanContext } from '../../domain/schedule/planContext';
 import type { CalendarDate } from '../../domain/time/calendar';
@@ -34,7 +34,7 @@ export const selectUpcomingNapDrop = createBabySelector(
   findUpcomingNapDrop,
 );
 
-export const selectNapCountSuggestion = createBabySelector(
+const selectLogBasedSuggestion = createBabySelector(
   [selectFinishedDaysInput, selectScheduleDate],
   suggestNapCount,
 );
@@ -45,7 +45,8 @@ const selectSnoozeNoticeIds = createBabySelector([selectBabyArgument, selectSche
   listDatesUntil(lastDate, SUGGESTION_SNOOZE_DAYS).map((date) => getSuggestionNoticeId(baby, date)),
 );
 
-/** True for 14 days after the owner chose a nap count or declined a suggestion. */
-export function selectIsSuggestionSnoozed(state: RootState, baby: Baby): boolean {
-  return selectSnoozeNoticeIds(state, baby).some((noticeId) => selectIsNoticeDismissed(state, noticeId));
+/** Returns null for 14 days after the owner chose a nap count or declined a suggestion. */
+export function selectNapCountSuggestion(state: RootState, baby: Baby): NapCountSuggestion | null {
+  const isSnoozed = selectSnoozeNoticeIds(state, baby).some((id) => selectIsNoticeDismissed(state, id));
+  return isSnoozed ? null : selectLogBasedSuggestion(state, baby);
 }

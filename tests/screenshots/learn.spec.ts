@@ -53,3 +53,13 @@ test('learn: toddler without Premium', async ({ page }) => {
   await pressButton(page, /likely\snow/);
   await captureScreen(page, 'learn-reader-locked');
 });
+
+test('learn: notice on Today and a failed read', async ({ page }) => {
+  await page.route('**/*.md', (route) => route.abort());
+  await openFamily(page, { sampleDays: 2 });
+  await captureScreen(page, 'learn-today-notice');
+
+  await pressTab(page, 'Learn');
+  await pressButton(page, /^From four naps/);
+  await captureScreen(page, 'learn-reader-error');
+});

@@ -1,5 +1,5 @@
 export interface Source {
-  /** In the language of publication. */
+  /** The title or a short description, in the language of publication. */
   title: string;
   publication: string;
   url?: string;

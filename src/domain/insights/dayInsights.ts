@@ -3,17 +3,20 @@ import { getCalendarDays, type CalendarDay } from '../amount/calendarDays';
 import { getNightBefore } from '../amount/night';
 import { sliceSleeps } from '../amount/sliceSleeps';
 import type { DiaperEvent, FeedingEvent, SleepKind } from '../events/event';
-import type { ClassifiedSleep } from '../events/sleep';
+import type { ClassifiedSleep, Sleep } from '../events/sleep';
+import { convertToMl, type VolumeUnit } from '../events/volume';
+import { summarizeDay } from '../history/daySummary';
 import type { PlanInput } from '../schedule/planContext';
-import { getScheduleDay } from '../schedule/scheduleDay';
-import { getSleepBlocks } from '../schedule/sleepBlocks';
 import type { CalendarDate } from '../time/calendar';
 import { DAY_MINUTES, DAY_MS, getMinutesBetween, type Interval } from '../time/duration';
 import { getMinuteOfDay } from '../time/zonedTime';
 
 export interface InsightsInput extends PlanInput {
+  sleeps: readonly Sleep[];
   feedings: readonly FeedingEvent[];
   diapers: readonly DiaperEvent[];
+  /** Bottles are summed in this unit, so that five of 4 oz make 20 oz. */
+  volumeUnit: VolumeUnit;
 }
 
 /** The part of a sleep that lies on one date, in wall-clock minutes since midnight. */
@@ -62,26 +65,28 @@ function getLongestStretchMinutes(sleeps: readonly ClassifiedSleep[], interval: 
 }
 
 function getDayInsights(input: InsightsInput, day: CalendarDay): DayInsights {
-  const { settings, now } = input;
+  const { settings, now, volumeUnit } = input;
   const { date, interval, gaps } = day;
-  const startsOnDate = ({ start }: { start: number }) => interval.start <= start && start < interval.end;
   const isOnDate = ({ time }: { time: number }) => interval.start <= time && time < interval.end;
   // The slice reaches back to the previous noon, so that it holds the whole night before `date`.
   const sleeps = sliceSleeps(input.sleeps, { start: interval.start - DAY_MS / 2, end: interval.end });
-  const wakeWindows = findWakeWindows(sleeps, getScheduleDay(settings, date), gaps).filter(startsOnDate);
-  const feedings = input.feedings.filter(isOnDate);
-  const diapers = input.diapers.filter(isOnDate);
+  const nightBefore = getNightBefore(sleeps, settings, date, now);
+  const wakeWindows = findWakeWindows(sleeps, nightBefore, gaps).filter(({ start }) =>
+    isOnDate({ time: start }),
+  );
+  const entries = [...input.feedings.filter(isOnDate), ...input.diapers.filter(isOnDate)];
+  const summary = summarizeDay({ type: 'day', date, ...interval, entries, sleeps }, now, volumeUnit);
   return {
     ...day,
     segments: getSegments(sleeps, interval, input),
-    napCount: getSleepBlocks(sleeps).filter((block) => block.kind === 'nap' && startsOnDate(block)).length,
+    napCount: summary.napCount,
     wakeWindowMinutes: wakeWindows.map(({ start, end }) => getMinutesBetween(start, end)),
     longestStretchMinutes: getLongestStretchMinutes(sleeps, interval),
-    nightWakingCount: getNightBefore(sleeps, settings, date, now)?.wakingCount ?? null,
-    feedingCount: feedings.length,
-    bottleMl: feedings.reduce((sum, { amountMl }) => sum + (amountMl ?? 0), 0),
-    diaperCount: diapers.length,
-    wetDiaperCount: diapers.filter(({ kind }) => kind !== 'dirty').length,
+    nightWakingCount: nightBefore?.wakingCount ?? null,
+    feedingCount: summary.feedingCount,
+    bottleMl: convertToMl(summary.bottleAmount, volumeUnit),
+    diaperCount: summary.diaperCount,
+    wetDiaperCount: summary.wetCount,
   };
 }
 

@@ -1,19 +1,18 @@
 import { listDayInsights } from './dayInsights';
 import { buildInsights } from './insights';
-import { createEvent, createPlanInput, parseTime, TODAY } from '../../../tests/support/fixtures';
+import { createDiaper, createFeeding } from '../../../tests/support/careEvents';
+import { createPlanInput, TODAY } from '../../../tests/support/fixtures';
 
 const YESTERDAY = '2027-01-08';
 
-const createInput = ({ feedings = [], diapers = [], ...options }) => ({
+const createInput = ({ feedings = [], diapers = [], volumeUnit = 'ml', ...options }) => ({
   ...createPlanInput({ now: 'tomorrow 08:00', ...options }),
   feedings,
   diapers,
+  volumeUnit,
 });
 const getDay = (options, date = TODAY) => listDayInsights(createInput(options), [date])[0];
 const getWeek = (options) => buildInsights(createInput(options), 7);
-const createFeeding = (time, kind, amountMl = null) =>
-  createEvent({ type: 'feeding', time: parseTime(time), kind, amountMl, durationMin: null, note: null });
-const createDiaper = (time, kind) => createEvent({ type: 'diaper', time: parseTime(time), kind, note: null });
 
 const lastNight = ['yesterday 19:00', '07:00'];
 const tonight = ['19:00', 'tomorrow 07:00'];
@@ -193,6 +192,12 @@ describe('a period', () => {
     ]);
   });
 
+  it('gives no verdict on a short day with a gap in its log', () => {
+    const insights = getWeek({ sleeps: [lastNight, ['20:00', 'tomorrow 07:00']] });
+
+    expect(insights).toMatchObject({ loggedDayCount: 1, judgedDayCount: 0 });
+  });
+
   it('is null without a fully logged day', () => {
     expect(getWeek({ sleeps: [['13:00', '14:00'], tonight] })).toBeNull();
   });
@@ -220,8 +225,8 @@ describe('a period', () => {
 
   it('averages feedings over the days on which any was logged', () => {
     const feedings = [
-      createFeeding('2027-01-04T07:10', 'bottle', 120),
-      createFeeding('2027-01-04T11:00', 'breastLeft'),
+      createFeeding('2027-01-04T07:10', { amountMl: 120 }),
+      createFeeding('2027-01-04T11:00', { kind: 'breastLeft' }),
     ];
 
     expect(getWeek({ ...weekWithGap, feedings }).averages).toMatchObject({
@@ -233,9 +238,9 @@ describe('a period', () => {
 
   it('counts a wet and dirty diaper as wet', () => {
     const diapers = [
-      createDiaper('2027-01-04T07:10', 'wet'),
-      createDiaper('2027-01-04T11:00', 'dirty'),
-      createDiaper('2027-01-06T11:00', 'both'),
+      createDiaper('2027-01-04T07:10'),
+      createDiaper('2027-01-04T11:00', { kind: 'dirty' }),
+      createDiaper('2027-01-06T11:00', { kind: 'both' }),
     ];
 
     expect(getWeek({ ...weekWithGap, diapers }).averages).toMatchObject({

@@ -25,6 +25,8 @@ export interface Insights {
   /** Oldest first, ending yesterday. */
   days: DayInsights[];
   loggedDayCount: number;
+  /** The logged days that have a verdict: a low total with a gap in the log has none. */
+  judgedDayCount: number;
   onTargetDayCount: number;
   /** The rule of the last fully logged day. */
   rule: AgeRule;
@@ -77,6 +79,7 @@ export function buildInsights(input: InsightsInput, dayCount: number): Insights 
   return {
     days,
     loggedDayCount: loggedDays.length,
+    judgedDayCount: loggedDays.filter((day) => day.status !== 'incomplete').length,
     onTargetDayCount: loggedDays.filter((day) => day.status === 'onTarget').length,
     rule: lastLoggedDay.rule,
     averages,

@@ -5,8 +5,8 @@ import { Figure, useFigureFormatters, type FigureProps } from './Figure';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import type { DailyAverages, Insights } from '../../domain/insights/insights';
-import { useDurationText } from '../../hooks/useDurationText';
 import { useFormatters } from '../../hooks/useFormatters';
+import { formatWakeWindow } from '../growth/useStageText';
 
 const MIN_CARD_WIDTH = 132;
 
@@ -25,18 +25,14 @@ function FigureCard(figure: FigureProps) {
 
 export function SleepAverages({ insights }: { insights: Insights }) {
   const { t } = useTranslation();
-  const { formatUnbrokenDuration, formatDurationRange } = useDurationText();
+  const { formatDuration } = useFormatters();
   const { formatMinutes, formatCount } = useFigureFormatters();
   const { averages, rule, bestStretchMinutes, wakeWindowChangeMinutes: changeMinutes } = insights;
 
   function describeWakeWindow(): string {
-    if (changeMinutes === null) {
-      return t('insights.figure.guide', {
-        value: formatDurationRange(rule.wakeWindowMin, rule.wakeWindowMax),
-      });
-    }
+    if (changeMinutes === null) return t('insights.figure.guide', { value: formatWakeWindow(rule, t) });
     if (changeMinutes === 0) return t('insights.figure.unchanged');
-    const duration = formatUnbrokenDuration(Math.abs(changeMinutes));
+    const duration = formatDuration(Math.abs(changeMinutes));
     return t(changeMinutes > 0 ? 'insights.figure.longer' : 'insights.figure.shorter', { duration });
   }
 
@@ -55,7 +51,7 @@ export function SleepAverages({ insights }: { insights: Insights }) {
       <FigureCard
         label={t('insights.figure.longestStretch')}
         value={formatMinutes(averages.longestStretchMinutes)}
-        detail={t('insights.figure.best', { duration: formatUnbrokenDuration(bestStretchMinutes) })}
+        detail={t('insights.figure.best', { duration: formatDuration(bestStretchMinutes) })}
       />
       <FigureCard
         label={t('insights.figure.nightWakings')}

@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit/string';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,14 +17,7 @@ import { getMean } from '../../domain/insights/insights';
 import { addDays } from '../../domain/time/calendar';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme/tokens';
-
-const STATUS_TONES = {
-  unlogged: 'neutral',
-  incomplete: 'neutral',
-  under: 'notice',
-  onTarget: 'success',
-  over: 'notice',
-} as const;
+import { STATUS_APPEARANCE } from '../sleepAmount/statusAppearance';
 
 function DayFigure({ label, value }: { label: string; value: string | null }) {
   const { t } = useTranslation();
@@ -86,10 +80,10 @@ export function DaySheet({ day, days, onSelectDate, onClose }: DaySheetProps) {
   const describeSleepTimes = useSleepTimesText();
   const status = getDayStatus(day);
   return (
-    <Sheet title={formatDate(day.date, 'long')} onRequestClose={onClose}>
+    <Sheet title={upperFirst(formatDate(day.date, 'long'))} onRequestClose={onClose}>
       <Row canWrap gap="sm" justify="space-between">
         <Text variant="title">{status === 'unlogged' ? '–' : formatDuration(day.totalMinutes)}</Text>
-        <Badge label={t(`insights.status.${status}`)} tone={STATUS_TONES[status]} />
+        <Badge label={t(`insights.status.${status}`)} {...STATUS_APPEARANCE[day.status]} />
       </Row>
       <View accessible role="img" aria-label={describeSleepTimes(day.segments)}>
         <DayTrack segments={day.segments} height={24} />

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createBaby, createEvent, createSleep, parseTime } from '../../../tests/support/fixtures';
+import { createDiaper, createFeeding } from '../../../tests/support/careEvents';
+import { createBaby, createSleep } from '../../../tests/support/fixtures';
 import { advanceTo, pressButton, pressControl, renderApp } from '../../../tests/support/renderApp';
 
 // Friday 8 January has 11 h of night sleep and 2 h of naps.
@@ -9,14 +10,6 @@ const FRIDAY_LOG = [
   createSleep('yesterday 09:00', 'yesterday 10:00'),
   createSleep('yesterday 12:05', 'yesterday 13:05'),
   createSleep('yesterday 20:00', '00:05'),
-  createEvent({
-    type: 'feeding',
-    time: parseTime('yesterday 10:10'),
-    kind: 'bottle',
-    amountMl: 118,
-    durationMin: null,
-    note: null,
-  }),
 ];
 
 async function openInsights(scenario = {}) {
@@ -100,10 +93,14 @@ it('gives times on a 12-hour phone with AM and PM', async () => {
   });
 });
 
-it('gives bottles in ounces on a phone that uses them', async () => {
-  await openInsights({ locale: { usesOunces: true } });
+it('sums five 4 oz bottles to 20 oz', async () => {
+  const bottles = ['07', '10', '13', '16', '19'].map((hour) =>
+    createFeeding(`yesterday ${hour}:10`, { amountMl: 118 }),
+  );
 
-  expect(screen.getByText('Bottles: 4 oz')).toBeVisible();
+  await openInsights({ events: [...FRIDAY_LOG, ...bottles], locale: { usesOunces: true } });
+
+  expect(screen.getByText('Bottles: 20 oz')).toBeVisible();
 });
 
 it('locks 30 days without Premium', async () => {
@@ -113,4 +110,37 @@ it('locks 30 days without Premium', async () => {
 
   expect(screen.queryByText('Daily average')).toBeNull();
   expect(screen.getByRole('button', { name: /Premium/ })).toBeVisible();
+});
+
+// At midnight, Today's last 24 hours are exactly yesterday's calendar day.
+it('agrees with Today and History on the same log', async () => {
+  await renderApp({
+    now: '00:00',
+    events: [
+      createSleep('2027-01-07T19:30', 'yesterday 02:00'),
+      createSleep('yesterday 02:20', 'yesterday 07:00'),
+      // One interrupted nap, then one that two phones both logged.
+      createSleep('yesterday 09:00', 'yesterday 09:35'),
+      createSleep('yesterday 09:40', 'yesterday 10:10'),
+      createSleep('yesterday 13:00', 'yesterday 14:00'),
+      createSleep('yesterday 13:45', 'yesterday 14:32'),
+      createSleep('yesterday 19:00', null),
+      createFeeding('yesterday 07:10'),
+      createFeeding('yesterday 12:00'),
+      createDiaper('yesterday 07:05'),
+    ],
+  });
+  expect(await screen.findByRole('button', { name: /Sleep, last 24 h/ })).toHaveTextContent(
+    /14 h 17 m.*On target/,
+  );
+
+  await pressControl('tab', 'History');
+  expect(screen.getByText(/14 h 17 m/)).toBeVisible();
+  expect(screen.getByText('2 naps, 2 h 37 m · 2 feedings · 1 diaper')).toBeVisible();
+
+  await pressControl('tab', 'Insights');
+  await pressBar('2027-01-08');
+  expect(await screen.findByLabelText('Friday 8 January')).toHaveTextContent(
+    /14 h 17 mOn target.*Naps2 · 2 h 37 m.*Feedings2Diapers1/,
+  );
 });

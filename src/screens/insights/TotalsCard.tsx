@@ -19,10 +19,13 @@ export function TotalsCard({
   const { t } = useTranslation();
   const { formatDate, formatDuration } = useFormatters();
   const { formatMinutes } = useFigureFormatters();
-  const { days, averages, loggedDayCount, onTargetDayCount } = insights;
+  const { days, averages, loggedDayCount, judgedDayCount, onTargetDayCount } = insights;
   const average = formatMinutes(averages.totalMinutes);
-  const onTarget = t('insights.totals.onTarget', { onTargetDayCount, loggedDayCount });
-  const isMostlyOnTarget = onTargetDayCount >= loggedDayCount / 2;
+  const onTarget =
+    judgedDayCount === 0
+      ? t('insights.status.incomplete')
+      : t('insights.totals.onTarget', { onTargetDayCount, judgedDayCount });
+  const isMostlyOnTarget = onTargetDayCount > judgedDayCount / 2;
 
   function describeDay(day: DayInsights): string {
     const date = formatDate(day.date, 'long');

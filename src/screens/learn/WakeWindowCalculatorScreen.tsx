@@ -15,7 +15,6 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { getAgeRule, isNewbornRule, type AgeRule } from '../../domain/age/ageRule';
 import { getWakeWindowMinutes } from '../../domain/schedule/sleepModel';
-import { useDurationText } from '../../hooks/useDurationText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
@@ -48,7 +47,7 @@ function WindowList({ rule }: { rule: AgeRule }) {
 
 export function WakeWindowCalculatorScreen() {
   const { t } = useTranslation();
-  const { formatDurationRange } = useDurationText();
+  const { formatDuration } = useFormatters();
   const isCompact = useIsCompactLayout();
   const babyWeeks = useBabyAge().weeks;
   const [weeks, setWeeks] = useState(babyWeeks);
@@ -60,7 +59,7 @@ export function WakeWindowCalculatorScreen() {
           {t('learn.calculator.result')}
         </Text>
         <Text aria-live="polite" variant={isCompact ? 'heading' : 'title'} color="onSky" align="center">
-          {formatDurationRange(rule.wakeWindowMin, rule.wakeWindowMax)}
+          {`${formatDuration(rule.wakeWindowMin)} – ${formatDuration(rule.wakeWindowMax)}`}
         </Text>
         <Text color="onSkySecondary" align="center">
           {t('learn.calculator.dailySleep', {

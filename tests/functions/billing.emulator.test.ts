@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { doc, getDoc, setDoc } from 'firebase/firestore';
+import { doc, getDoc, setDoc, setLogLevel } from 'firebase/firestore';
 
 import { seedBaby, seedUser } from '../../dev/seed/seedDatabase';
 import { getAccountToken, getEntitlement } from '../../functions/src/billing/accountCallables';
@@ -18,6 +18,7 @@ import { startPlayStoreMock } from '../support/stores/playStoreMock';
 
 // The production functions run in this process, with the real store clients pointed at loopback mocks.
 jest.mock('firebase-functions/logger');
+setLogLevel('error');
 
 const TRIAL_END = Date.parse('2026-01-01');
 const PAST = Date.parse('2026-02-01');

@@ -88,5 +88,5 @@ export function PremiumScreen() {
 
 const styles = StyleSheet.create({
   closeButton: { position: 'absolute', right: spacing.sm },
-  benefits: { paddingHorizontal: spacing.sm },
+  benefits: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
 });

@@ -157,6 +157,17 @@ describe('connection', () => {
     expect(resetConnection).toHaveBeenCalledTimes(3);
   });
 
+  it('is reset once during a slow write', async () => {
+    const { ownerPhone, database, advanceTime } = await createFamily();
+    const resetConnection = spyOnResets(ownerPhone);
+    database.delays.commitMs = 90 * SECOND_MS;
+
+    await ownerPhone.logEvent(createDiaper('12:00'));
+    await advanceTime(90 * SECOND_MS);
+
+    expect(resetConnection).toHaveBeenCalledTimes(1);
+  });
+
   it.each([
     [3, false],
     [4, true],

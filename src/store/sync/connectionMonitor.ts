@@ -4,7 +4,7 @@ import { observeStore } from '../observeStore';
 import { selectIsOnline } from '../runtime/runtimeSlice';
 import type { RootState, SessionContext } from '../types';
 import { subscribeWithRetry } from './retry';
-import { selectIsOffline, selectWaitingRevisions } from './syncSelectors';
+import { selectWaitingRevisions } from './syncSelectors';
 import { setIsDisconnected, setIsOutboxStalled } from './syncStatusSlice';
 
 /** A normal reconnection or write takes less than this, so neither shows the app as offline. */
@@ -50,9 +50,12 @@ function monitorOutbox({ store }: SessionContext): Unsubscribe {
 /** Cuts the SDK's backoff short: on reconnect, on foreground, and regularly while the server is unreachable. */
 function startReconnection({ store, services }: SessionContext): Unsubscribe {
   const resetConnection = () => void services.events.resetConnection();
-  const selectIsServerUnreachable = (state: RootState) => selectIsOnline(state) && selectIsOffline(state);
+  const selectIsServerUnreachable = (state: RootState) =>
+    selectIsOnline(state) && state.syncStatus.isDisconnected;
+  const selectIsOutboxStalled = (state: RootState) => state.syncStatus.isOutboxStalled;
   let wasOnline = true;
   let interval: ReturnType<typeof setInterval> | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
   return combineSubscriptions([
     observeStore(store, selectIsOnline, (isOnline) => {
@@ -66,7 +69,13 @@ function startReconnection({ store, services }: SessionContext): Unsubscribe {
       clearInterval(interval);
       if (isUnreachable) interval = setInterval(resetConnection, RESET_INTERVAL_MS);
     }),
+    // One reset exposes a connection that died silently. Repeated ones would keep restarting a slow upload.
+    observeStore(store, selectIsOutboxStalled, (isStalled) => {
+      clearTimeout(timer);
+      if (isStalled) timer = setTimeout(resetConnection, RESET_INTERVAL_MS);
+    }),
     () => clearInterval(interval),
+    () => clearTimeout(timer),
   ]);
 }
 

@@ -40,11 +40,11 @@ test('sync states', async ({ page, context }) => {
   await page.getByText('You’re offline').waitFor();
   await page.getByRole('button', { name: 'Try again' }).first().click();
   await pressButton(page, 'Try again');
-  await captureScreen(page, 'sync-sheet-waiting');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await captureScreen(page, 'sync-waiting');
 
   await pressButton(page, 'Offline · 2 entries waiting');
+  await captureScreen(page, 'sync-sheet-waiting');
   await context.setOffline(false);
   await expect(page.getByText('Everything is sent')).toBeVisible();
   await captureScreen(page, 'sync-sheet-sent');

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,12 +6,13 @@ import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
   selectIsOffline,
   selectRefusedRevisions,
   selectWaitingRevisions,
 } from '../../store/sync/syncSelectors';
+import { setIsSyncSheetOpen } from '../../store/sync/syncStatusSlice';
 import { sizes } from '../../theme/tokens';
 
 function OfflineChip({ onPress }: { onPress: () => void }) {
@@ -50,14 +50,15 @@ function RefusedChip({ count, onPress }: { count: number; onPress: () => void })
 export function SyncChip() {
   const isOffline = useAppSelector(selectIsOffline);
   const refusedCount = useAppSelector((state) => selectRefusedRevisions(state).length);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const openSheet = () => setIsSheetOpen(true);
+  const isSheetOpen = useAppSelector((state) => state.syncStatus.isSheetOpen);
+  const dispatch = useAppDispatch();
+  const openSheet = () => dispatch(setIsSyncSheetOpen(true));
 
   return (
     <>
       {isOffline && <OfflineChip onPress={openSheet} />}
       {!isOffline && refusedCount > 0 && <RefusedChip count={refusedCount} onPress={openSheet} />}
-      {isSheetOpen && <SyncSheet onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && <SyncSheet onClose={() => dispatch(setIsSyncSheetOpen(false))} />}
     </>
   );
 }

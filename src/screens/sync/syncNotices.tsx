@@ -1,7 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SyncSheet } from './SyncSheet';
 import { NoticeCard } from '../../components/NoticeCard';
 import { useAppDispatch } from '../../hooks/useStore';
 import { dismissNotice, selectIsNoticeDismissed } from '../../store/account/accountSlice';
@@ -9,22 +7,20 @@ import { selectToday } from '../../store/babies/babySelectors';
 import { selectIsLogLoaded } from '../../store/events/eventSelectors';
 import { selectHasStorageFailure } from '../../store/runtime/runtimeSlice';
 import { selectIsOffline, selectRefusedRevisions } from '../../store/sync/syncSelectors';
+import { setIsSyncSheetOpen } from '../../store/sync/syncStatusSlice';
 import { defineNotice, type Notice } from '../today/notices/notice';
 
 function RefusedWritesCard({ subject: count }: { subject: number }) {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const dispatch = useAppDispatch();
   return (
-    <>
-      <NoticeCard
-        icon="cloud-alert"
-        tone="error"
-        title={t('sync.refused.title', { count })}
-        message={t('sync.refused.message', { count })}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && <SyncSheet onClose={() => setIsSheetOpen(false)} />}
-    </>
+    <NoticeCard
+      icon="cloud-alert"
+      tone="error"
+      title={t('sync.refused.title', { count })}
+      message={t('sync.refused.message', { count })}
+      onPress={() => dispatch(setIsSyncSheetOpen(true))}
+    />
   );
 }
 

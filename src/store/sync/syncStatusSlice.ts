@@ -5,9 +5,11 @@ interface SyncStatusState {
   isDisconnected: boolean;
   /** True when the oldest waiting write has had no acknowledgement for several seconds. */
   isOutboxStalled: boolean;
+  /** The sheet outlives the chip or notice that opened it, to show the result of a retry. */
+  isSheetOpen: boolean;
 }
 
-const initialState: SyncStatusState = { isDisconnected: false, isOutboxStalled: false };
+const initialState: SyncStatusState = { isDisconnected: false, isOutboxStalled: false, isSheetOpen: false };
 
 export const syncStatusSlice = createSlice({
   name: 'syncStatus',
@@ -19,7 +21,10 @@ export const syncStatusSlice = createSlice({
     setIsOutboxStalled(state, { payload: isOutboxStalled }: PayloadAction<boolean>) {
       state.isOutboxStalled = isOutboxStalled;
     },
+    setIsSyncSheetOpen(state, { payload: isSheetOpen }: PayloadAction<boolean>) {
+      state.isSheetOpen = isSheetOpen;
+    },
   },
 });
 
-export const { setIsDisconnected, setIsOutboxStalled } = syncStatusSlice.actions;
+export const { setIsDisconnected, setIsOutboxStalled, setIsSyncSheetOpen } = syncStatusSlice.actions;

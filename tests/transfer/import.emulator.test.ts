@@ -59,9 +59,9 @@ beforeEach(async () => {
 afterAll(closeEmulatorClients);
 
 it('passes the rules with a full batch of all three types', async () => {
-  await member.importCsv(generateHuckleberryCsv(105));
+  await member.importCsv(generateHuckleberryCsv(55));
 
-  expect(await owner.exportContents()).toHaveLength(105);
+  expect(await owner.exportContents()).toHaveLength(55);
 });
 
 it('adds nothing the second time', async () => {

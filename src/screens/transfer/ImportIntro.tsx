@@ -42,7 +42,7 @@ export function ImportIntro({ onChooseFiles }: { onChooseFiles: () => void }) {
         </Text>
         <Row canWrap gap="sm">
           {Object.values(FORMAT_NAMES).map((formatName) => (
-            <Badge key={formatName} icon="check" tone="nap" label={formatName} />
+            <Badge key={formatName} tone="nap" label={formatName} />
           ))}
         </Row>
       </Card>

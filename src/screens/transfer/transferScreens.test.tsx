@@ -122,7 +122,7 @@ describe('Import', () => {
       .mockRejectedValueOnce(new AppError('offline', 'unavailable'));
     await pressButton('Import 150 entries');
     await screen.findByRole('heading', { name: 'The import was interrupted' });
-    expect(screen.getByText('100 of 150 saved')).toBeOnTheScreen();
+    expect(screen.getByText('50 of 150 saved')).toBeOnTheScreen();
 
     await pressButton('Try again');
 

@@ -5,12 +5,13 @@ import type { Baby } from '../../domain/baby/baby';
 import { EVENT_TYPES, type BabyEvent } from '../../domain/events/event';
 import type { ParsedImport } from '../../domain/transfer/parseTables';
 import { getComparisonRange, planImport, type ImportPlan } from '../../domain/transfer/planImport';
+import { retryRead } from '../retryRead';
 import { selectUserId } from '../runtime/runtimeSlice';
 import { requireConnection } from '../runtime/runtimeThunks';
 import type { AppThunk } from '../types';
 
 /** The SDK applies a batch to its local cache in one task, so a small batch keeps the UI responsive. */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 50;
 
 /** Returns the log around the files' dates, and the imported events that an edit may have moved elsewhere. */
 function fetchComparisonLog(
@@ -23,7 +24,7 @@ function fetchComparisonLog(
     if (!range) return [];
     const revisions = await dispatch(fetchLog(babyId, range, { signal }));
     const edits = await Promise.all(
-      EVENT_TYPES.map((type) => eventImport.fetchEditedImports({ babyId, type })),
+      EVENT_TYPES.map((type) => retryRead(() => eventImport.fetchEditedImports({ babyId, type }))),
     );
     return revisions.concat(...edits);
   };

@@ -32,6 +32,15 @@ describe('import', () => {
     expect(largestRowLength).toBeLessThan(200_000);
   });
 
+  it('repeats a read that a connection reset has failed', async () => {
+    const { services, dispatch } = await setUpSession();
+    jest.spyOn(services.events, 'fetchPage').mockRejectedValueOnce(new AppError('offline', 'unavailable'));
+
+    const plan = await dispatch(prepareImport(baby, await parseCsv(generateHuckleberryCsv(3))));
+
+    expect(plan.revisions).toHaveLength(3);
+  });
+
   it('stops after the current batch when it is aborted', async () => {
     const { services, dispatch } = await setUpSession();
     const plan = await dispatch(prepareImport(baby, await parseCsv(generateHuckleberryCsv(250))));
@@ -42,7 +51,7 @@ describe('import', () => {
     );
 
     await expect(write).rejects.toThrow('aborted');
-    expect(services.server.revisions).toHaveLength(100);
+    expect(services.server.revisions).toHaveLength(50);
   });
 
   it('adds nothing from an export whose event has since moved to another month', async () => {
@@ -100,7 +109,7 @@ describe('export', () => {
     jest
       .spyOn(services.events, 'fetchPage')
       .mockResolvedValueOnce([createSleep('10:00', '11:00')])
-      .mockRejectedValueOnce(new AppError('offline', 'unavailable'));
+      .mockRejectedValue(new AppError('offline', 'unavailable'));
 
     await expect(dispatch(prepareExport(baby))).rejects.toMatchObject({ code: 'offline' });
   });

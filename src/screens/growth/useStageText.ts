@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconTileProps } from '../../components/IconTile';
 import { AGE_RULES, type AgeRule } from '../../domain/age/ageRule';
+import { convertWeeksToMonths } from '../../domain/articles/ageUnits';
 import { getDaysBetween, type CalendarDate } from '../../domain/time/calendar';
 import { useBabySelector } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectToday } from '../../store/babies/babySelectors';
 
 const MAX_START_SHOWN_IN_WEEKS = 26;
-const WEEKS_PER_MONTH = 52 / 12;
 const MAX_WINDOW_SHOWN_IN_MINUTES = 90;
 const MAX_COUNTDOWN_DAYS = 14;
 
@@ -42,8 +42,8 @@ export function useStageText() {
   function formatAgeRange({ minWeeks, maxWeeks }: AgeRule): string {
     if (minWeeks <= MAX_START_SHOWN_IN_WEEKS)
       return t('growth.range.weeks', { min: minWeeks, max: maxWeeks });
-    const min = Math.round(minWeeks / WEEKS_PER_MONTH);
-    const max = Math.round((maxWeeks + 1) / WEEKS_PER_MONTH);
+    const min = convertWeeksToMonths(minWeeks);
+    const max = convertWeeksToMonths(maxWeeks + 1);
     if (minWeeks === AGE_RULES.at(-1)?.minWeeks) return t('growth.range.fromYears', { min: min / 12 });
     return min < 24
       ? t('growth.range.months', { min, max })

@@ -17,8 +17,8 @@ import { useBaby, useBabySelector } from '../../hooks/useBaby';
 import { useRequest } from '../../hooks/useRequest';
 import { useServices } from '../../hooks/useServices';
 import { selectIsLogLoaded } from '../../store/events/eventSelectors';
-import { selectIsOnline } from '../../store/runtime/runtimeSlice';
 import { selectPlanInput } from '../../store/schedule/scheduleSelectors';
+import { selectIsOffline } from '../../store/sync/syncSelectors';
 import { selectAverageWake, selectUpcomingDays } from '../../store/upcoming/upcomingSelectors';
 import { StageComparison } from '../growth/StageComparison';
 import { PremiumGate } from '../premium/PremiumGate';
@@ -34,7 +34,7 @@ function UpcomingDays() {
   const days = useBabySelector(selectUpcomingDays);
   const wake = useBabySelector(selectAverageWake);
   const isLoading = useBabySelector(
-    (state, baby) => !selectIsLogLoaded(state, baby) && selectIsOnline(state),
+    (state, baby) => !selectIsLogLoaded(state, baby) && !selectIsOffline(state),
   );
   const [selectedDate, setSelectedDate] = useState(days[0]?.date);
   // The selected date leaves the list when its day begins.

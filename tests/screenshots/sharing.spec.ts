@@ -69,6 +69,7 @@ test('sharing and settings as a member', async ({ page }) => {
   await signIn(page, member.email);
   await pressTab(page, 'More');
   await pressButton(page, /^Sharing/);
+  await expect(page.getByText('2 of 6')).toBeVisible();
   await captureFullScreen(page, 'sharing-as-member');
 
   await pressButton(page, 'Back');

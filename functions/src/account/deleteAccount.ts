@@ -5,14 +5,7 @@ import { AppError } from '../../../src/domain/errors';
 import { MINUTE_MS } from '../../../src/domain/time/duration';
 import { releasePurchases } from '../billing/releasePurchases';
 import { defineCallable } from '../common/callable';
-import {
-  deleteDocuments,
-  getAdminApp,
-  getDatabase,
-  getEntitlements,
-  getMemberships,
-  getUsers,
-} from '../common/database';
+import { deleteDocuments, getAdminApp, getDatabase, getMemberships, getUsers } from '../common/database';
 import { getRequests } from '../common/idempotency';
 import { getJoinAttempts } from '../sharing/joinAttempts';
 
@@ -51,7 +44,6 @@ export const deleteAccount = defineCallable(
     await deleteMemberships(userId);
     await releasePurchases(userId);
     await Promise.all([
-      getEntitlements().doc(userId).delete(),
       getJoinAttempts().doc(userId).delete(),
       deleteDocuments(getRequests().where('userId', '==', userId)),
     ]);

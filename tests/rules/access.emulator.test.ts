@@ -28,7 +28,7 @@ const createProfile = (id) => ({
 const device = { token: 'token', platform: 'ios', updatedAt: 0 };
 const invite = { babyId: 'baby', createdBy: 'owner', expiresAt: 0, usedBy: null, revoked: false };
 const entitlement = { userId: 'owner', status: 'trial', plan: null, trialEndsAt: 0, expiresAt: null };
-const SERVER_COLLECTIONS = ['requests', 'joinAttempts', 'sleepTransitions'];
+const SERVER_COLLECTIONS = ['requests', 'joinAttempts', 'sleepTransitions', 'purchases', 'billingAccounts'];
 
 /** Per collection: a stored document, a valid new one, a valid change, and who may do what. Others may not. */
 const COLLECTIONS = [

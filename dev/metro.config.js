@@ -1,8 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../scripts/metroConfig');
 
-const config = getDefaultConfig(__dirname);
-
-// Articles ship as asset files, outside the JavaScript bundle.
-config.resolver.assetExts.push('md');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

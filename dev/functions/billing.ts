@@ -1,6 +1,5 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-import { applyStoreEvent, createFakeSubscription, fakeStoreClient, getFakeSubscriptions } from './fakeStore';
 import { getBillingAccounts } from '../../functions/src/billing/collections';
 import { readAccount, writeEntitlement } from '../../functions/src/billing/entitlementWriter';
 import {
@@ -15,6 +14,7 @@ import { buildEntitlement } from '../../src/domain/premium/entitlement';
 import { findPlan } from '../../src/domain/premium/plans';
 import { DAY_MS, floorToMinute } from '../../src/domain/time/duration';
 import { STORE_EVENTS } from '../billingScript';
+import { applyStoreEvent, createFakeSubscription, fakeStoreClient, getFakeSubscriptions } from './fakeStore';
 
 const loadFakeClient = async () => fakeStoreClient;
 
@@ -25,7 +25,7 @@ export const handleAppStoreNotification = defineAppStoreNotifications(loadFakeCl
 
 /** The stand-in store's payment sheet. It grants nothing until `verifyPurchase` is called. */
 export const createFakePurchase = defineCallable(
-  () => z.object({ productId: z.string(), accountToken: z.uuid() }),
+  () => z.object({ productId: z.string(), accountToken: z.string().uuid() }),
   ({ productId, accountToken }) => {
     const plan = findPlan(productId);
     if (!plan) throw new AppError('invalidInput', `productId ${productId} is not a plan`);
@@ -47,7 +47,7 @@ export const sendFakeStoreEvent = defineCallable(
 );
 
 export const setFakeTrial = defineCallable(
-  () => z.object({ daysLeft: z.int() }),
+  () => z.object({ daysLeft: z.number().int() }),
   ({ daysLeft }, { userId, now }) =>
     getDatabase().runTransaction(async (transaction) => {
       const account = await readAccount(transaction, userId);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DateTime } from 'luxon';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { StoreClient, StoreSubscription } from '../../functions/src/billing/storeClient';
 import { getCollection } from '../../functions/src/common/database';

@@ -1,5 +1,5 @@
 import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { AppError } from '../../../src/domain/errors';
 import { MINUTE_MS } from '../../../src/domain/time/duration';

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-import { getBillingAccounts } from './collections';
 import { buildEntitlement, type Entitlement } from '../../../src/domain/premium/entitlement';
 import { defineCallable, type CallContext } from '../common/callable';
 import { getDatabase, getEntitlements } from '../common/database';
+import { getBillingAccounts } from './collections';
 
 const createEmptySchema = () => z.object({});
 

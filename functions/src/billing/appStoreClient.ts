@@ -9,11 +9,11 @@ import {
   type JWSRenewalInfoDecodedPayload,
   type JWSTransactionDecodedPayload,
 } from '@apple/app-store-server-library';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-import { STORE_TIMEOUT_MS, throwStoreUnavailable, type StoreClient } from './storeClient';
 import type { Subscription } from '../../../src/domain/premium/entitlement';
 import { findPlan } from '../../../src/domain/premium/plans';
+import { STORE_TIMEOUT_MS, throwStoreUnavailable, type StoreClient } from './storeClient';
 
 export interface AppStoreSettings {
   bundleId: string;

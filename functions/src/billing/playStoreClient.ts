@@ -1,9 +1,9 @@
 import { androidpublisher, type androidpublisher_v3 } from '@googleapis/androidpublisher';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-import { STORE_TIMEOUT_MS, throwStoreUnavailable, type StoreClient } from './storeClient';
 import type { RenewalStatus } from '../../../src/domain/premium/entitlement';
 import { findPlan } from '../../../src/domain/premium/plans';
+import { STORE_TIMEOUT_MS, throwStoreUnavailable, type StoreClient } from './storeClient';
 
 export interface PlayStoreSettings {
   packageName: string;
@@ -22,7 +22,9 @@ const ACCESS_BY_STATE: Record<string, { hasAccess: boolean; renewalStatus: Renew
 };
 
 /** A malformed token, an unknown one, and one that expired more than 60 days ago. */
-const invalidTokenErrorSchema = z.object({ status: z.literal([400, 404, 410]) });
+const invalidTokenErrorSchema = z.object({
+  status: z.union([z.literal(400), z.literal(404), z.literal(410)]),
+});
 
 const purchaseEventSchema = z.optional(z.object({ purchaseToken: z.string() }));
 const notificationSchema = z.object({

@@ -1,14 +1,14 @@
 import { onRequest, type HttpsOptions } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
 import { onMessagePublished } from 'firebase-functions/pubsub';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-import { readEntitlement } from './accountCallables';
-import { recordSubscription } from './recordSubscription';
-import type { LoadStoreClient, StoreClient } from './storeClient';
 import { AppError } from '../../../src/domain/errors';
 import { STORES } from '../../../src/domain/premium/plans';
 import { defineCallable } from '../common/callable';
+import { readEntitlement } from './accountCallables';
+import { recordSubscription } from './recordSubscription';
+import type { LoadStoreClient, StoreClient } from './storeClient';
 
 const PLAY_TOPIC = 'play-billing';
 
@@ -17,7 +17,7 @@ const MAX_TOKEN_LENGTH = 20_000;
 
 const purchaseSchema = z.object({
   store: z.enum(STORES),
-  purchaseToken: z.string().check(z.minLength(1), z.maxLength(MAX_TOKEN_LENGTH)),
+  purchaseToken: z.string().min(1).max(MAX_TOKEN_LENGTH),
 });
 
 type SecretOptions = Pick<HttpsOptions, 'secrets'>;

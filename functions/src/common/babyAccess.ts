@@ -1,10 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-import { getBabies } from './database';
 import type { Baby } from '../../../src/domain/baby/baby';
 import { AppError } from '../../../src/domain/errors';
 import { idSchema } from '../../../src/domain/validation';
+import { getBabies } from './database';
 
 export const babyTargetSchema = z.object({ babyId: idSchema });
 

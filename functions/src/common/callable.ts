@@ -1,5 +1,5 @@
 import { HttpsError, onCall, type CallableOptions } from 'firebase-functions/https';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { AppError } from '../../../src/domain/errors';
 import { SECOND_MS } from '../../../src/domain/time/duration';
@@ -18,15 +18,15 @@ export interface CallContext {
   now: number;
 }
 
-function parseInput<T>(schema: z.ZodMiniType<T>, data: unknown): T {
+function parseInput<T>(schema: z.ZodType<T>, data: unknown): T {
   const result = schema.safeParse(data);
   if (result.success) return result.data;
-  throw new HttpsError('invalid-argument', z.prettifyError(result.error), { code: 'invalidInput' });
+  throw new HttpsError('invalid-argument', result.error.message, { code: 'invalidInput' });
 }
 
 /** Defines a callable that requires sign-in, validates its input and passes `AppError` codes to the client. */
 export function defineCallable<Input, Output>(
-  createSchema: (now: number) => z.ZodMiniType<Input>,
+  createSchema: (now: number) => z.ZodType<Input>,
   handleCall: (input: Input, context: CallContext) => Promise<Output>,
   options: CallableOptions = {},
 ) {

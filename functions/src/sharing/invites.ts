@@ -1,9 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import type { Transaction } from 'firebase-admin/firestore';
-import * as z from 'zod/mini';
 
-import { checkMemberLimit } from './memberLimit';
 import { AppError } from '../../../src/domain/errors';
 import {
   INVITE_CODE_ALPHABET,
@@ -17,8 +15,9 @@ import { babyTargetSchema, requireOwnedBaby } from '../common/babyAccess';
 import { defineCallable } from '../common/callable';
 import { getInvites } from '../common/database';
 import { runIdempotentTransaction } from '../common/idempotency';
+import { checkMemberLimit } from './memberLimit';
 
-const inviteTargetSchema = z.extend(babyTargetSchema, joinInputSchema.shape);
+const inviteTargetSchema = babyTargetSchema.extend(joinInputSchema.shape);
 
 async function generateUnusedCode(transaction: Transaction): Promise<string> {
   const pickCharacter = () => INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length));

@@ -1,7 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { runRateLimitedAttempt } from './joinAttempts';
-import { checkMemberLimit } from './memberLimit';
 import type { Baby } from '../../../src/domain/baby/baby';
 import { AppError } from '../../../src/domain/errors';
 import { getInviteStatus, joinInputSchema } from '../../../src/domain/sharing/invite';
@@ -10,6 +8,8 @@ import { defineCallable, type CallContext } from '../common/callable';
 import { getInvites } from '../common/database';
 import { runIdempotentTransaction } from '../common/idempotency';
 import { getMembershipReference, prepareMembership } from '../common/membership';
+import { runRateLimitedAttempt } from './joinAttempts';
+import { checkMemberLimit } from './memberLimit';
 
 const ERROR_CODE_BY_STATUS = { used: 'codeUsed', revoked: 'codeRevoked', expired: 'codeExpired' } as const;
 

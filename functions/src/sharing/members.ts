@@ -1,5 +1,4 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import * as z from 'zod/mini';
 
 import { AppError } from '../../../src/domain/errors';
 import { getPremiumExpiry } from '../../../src/domain/premium/entitlement';
@@ -10,7 +9,7 @@ import { getBabies, getEntitlements, getInvites } from '../common/database';
 import { runIdempotentTransaction } from '../common/idempotency';
 import { getMembershipReference } from '../common/membership';
 
-const memberTargetSchema = z.extend(babyTargetSchema, { memberId: idSchema });
+const memberTargetSchema = babyTargetSchema.extend({ memberId: idSchema });
 
 /** Succeeds when the membership is already gone. */
 async function deleteMembership(transaction: Transaction, babyId: string, userId: string): Promise<null> {

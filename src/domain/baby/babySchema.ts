@@ -1,11 +1,11 @@
 import { DateTime } from 'luxon';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-import { isBedWindowValid } from './bedWindow';
 import { FULL_TERM_DAYS } from '../age/age';
 import { addDays, type CalendarDate } from '../time/calendar';
 import { getCalendarDate, isValidTimeZone } from '../time/zonedTime';
 import { clockTimeSchema, nameSchema } from '../validation';
+import { isBedWindowValid } from './bedWindow';
 
 const MAX_AGE_YEARS = 3;
 const MAX_POST_TERM_DAYS = 6 * 7;
@@ -26,12 +26,12 @@ export function getDueDateRange(birthDate: CalendarDate): DateRange {
 }
 
 const birthDatesSchema = z.object({
-  birthDate: z.iso.date('birthDateRequired'),
-  dueDate: z.nullable(z.iso.date('dueDateOutOfRange')),
-  timeZone: z.string().check(z.refine(isValidTimeZone, { error: 'timeZoneInvalid', abort: true })),
+  birthDate: z.string().date('birthDateRequired'),
+  dueDate: z.string().date('dueDateOutOfRange').nullable(),
+  timeZone: z.string().refine(isValidTimeZone, 'timeZoneInvalid'),
 });
 
-const babyInputSchema = z.extend(birthDatesSchema, {
+const babyInputSchema = birthDatesSchema.extend({
   name: nameSchema,
   wakeTime: clockTimeSchema,
   bedWindowStart: clockTimeSchema,
@@ -45,30 +45,29 @@ export type BabyInput = z.infer<typeof babyInputSchema>;
  * `savedBirthDate` is exempt from those limits, because a baby grows past them.
  */
 export function createBabyInputSchema(now: number, savedBirthDate?: CalendarDate) {
-  return babyInputSchema.check(
-    z.superRefine((input, context) => {
-      if (!birthDatesSchema.safeParse(input).success) return;
-      const { birthDate, dueDate, timeZone } = input;
-      const addIssue = (field: keyof BabyInput, message: string) =>
-        context.addIssue({ code: 'custom', path: [field], message });
+  return babyInputSchema.superRefine((input, context) => {
+    if (!birthDatesSchema.safeParse(input).success) return;
+    const { birthDate, dueDate, timeZone } = input;
+    const addIssue = (field: keyof BabyInput, message: string) =>
+      context.addIssue({ code: 'custom', path: [field], message });
 
-      if (birthDate !== savedBirthDate) {
-        const birthDateRange = getBirthDateRange(getCalendarDate(now, timeZone));
-        if (birthDate > birthDateRange.max) addIssue('birthDate', 'birthDateInFuture');
-        if (birthDate < birthDateRange.min) addIssue('birthDate', 'birthDateTooOld');
-      }
+    if (birthDate !== savedBirthDate) {
+      const birthDateRange = getBirthDateRange(getCalendarDate(now, timeZone));
+      if (birthDate > birthDateRange.max) addIssue('birthDate', 'birthDateInFuture');
+      if (birthDate < birthDateRange.min) addIssue('birthDate', 'birthDateTooOld');
+    }
 
-      const dueDateRange = getDueDateRange(birthDate);
-      if (dueDate !== null && (dueDate < dueDateRange.min || dueDate > dueDateRange.max)) {
-        addIssue('dueDate', 'dueDateOutOfRange');
-      }
-    }),
-  );
+    const dueDateRange = getDueDateRange(birthDate);
+    if (dueDate !== null && (dueDate < dueDateRange.min || dueDate > dueDateRange.max)) {
+      addIssue('dueDate', 'dueDateOutOfRange');
+    }
+  });
 }
 
 /** Returns the rules for editing a baby, where the user also picks the bed window. */
 export function createBabyEditSchema(now: number, savedBirthDate: CalendarDate) {
-  return createBabyInputSchema(now, savedBirthDate).check(
-    z.refine<BabyInput>(isBedWindowValid, { path: ['bedWindowEnd'], error: 'bedWindowPastWakeTime' }),
-  );
+  return createBabyInputSchema(now, savedBirthDate).refine(isBedWindowValid, {
+    path: ['bedWindowEnd'],
+    message: 'bedWindowPastWakeTime',
+  });
 }

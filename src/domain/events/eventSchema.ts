@@ -1,7 +1,7 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-import { DIAPER_KINDS, FEEDING_KINDS, SLEEP_KINDS } from './event';
 import { addMinutes, HOUR_MS } from '../time/duration';
+import { DIAPER_KINDS, FEEDING_KINDS, SLEEP_KINDS } from './event';
 
 export const MAX_NOTE_LENGTH = 200;
 /** A merged sleep keeps the notes of all its parts, so its stored note may exceed `MAX_NOTE_LENGTH`. */
@@ -14,30 +14,24 @@ export const MAX_FUTURE_MINUTES = 5;
 /** Returns the rules for an event that is typed or imported at `now`. */
 export function createEventContentSchema(now: number, maxNoteLength = MAX_NOTE_LENGTH) {
   const time = z
+    .number()
     .int()
-    .check(z.gte(0, 'timeRequired'), z.lte(addMinutes(now, MAX_FUTURE_MINUTES), 'timeInFuture'));
-  const note = z.nullable(z.string().check(z.maxLength(maxNoteLength, 'noteTooLong')));
+    .min(0, 'timeRequired')
+    .max(addMinutes(now, MAX_FUTURE_MINUTES), 'timeInFuture');
+  const note = z.string().max(maxNoteLength, 'noteTooLong').nullable();
   const createCountSchema = (max: number, message: string) =>
-    z.nullable(z.int(message).check(z.gte(0, message), z.lte(max, message)));
+    z.number({ message }).int(message).min(0, message).max(max, message).nullable();
 
-  const sleep = z
-    .object({
-      type: z.literal('sleep'),
-      start: time,
-      end: z.nullable(time),
-      kind: z.enum(SLEEP_KINDS),
-      isKindOverridden: z.boolean(),
-      isMorningWake: z.boolean(),
-      isAwakeGapConfirmed: z.boolean(),
-      note,
-    })
-    .check(
-      z.refine(({ start, end }) => end === null || end > start, { path: ['end'], error: 'endBeforeStart' }),
-      z.refine(({ start, end }) => end === null || end - start <= MAX_SLEEP_HOURS * HOUR_MS, {
-        path: ['end'],
-        error: 'sleepTooLong',
-      }),
-    );
+  const sleep = z.object({
+    type: z.literal('sleep'),
+    start: time,
+    end: time.nullable(),
+    kind: z.enum(SLEEP_KINDS),
+    isKindOverridden: z.boolean(),
+    isMorningWake: z.boolean(),
+    isAwakeGapConfirmed: z.boolean(),
+    note,
+  });
   const feeding = z.object({
     type: z.literal('feeding'),
     time,
@@ -48,5 +42,10 @@ export function createEventContentSchema(now: number, maxNoteLength = MAX_NOTE_L
   });
   const diaper = z.object({ type: z.literal('diaper'), time, kind: z.enum(DIAPER_KINDS), note });
 
-  return z.discriminatedUnion('type', [sleep, feeding, diaper]);
+  return z.discriminatedUnion('type', [sleep, feeding, diaper]).superRefine((content, context) => {
+    if (content.type !== 'sleep' || content.end === null) return;
+    const addIssue = (message: string) => context.addIssue({ code: 'custom', path: ['end'], message });
+    if (content.end <= content.start) addIssue('endBeforeStart');
+    if (content.end - content.start > MAX_SLEEP_HOURS * HOUR_MS) addIssue('sleepTooLong');
+  });
 }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 /** The ids of Android's notification channels. On iOS, `silent` omits the sound. */
 export const NOTIFICATION_CHANNELS = ['reminders', 'caregivers', 'silent'] as const;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 export const INVITE_CODE_LENGTH = 6;
 export const INVITE_VALIDITY_DAYS = 7;
@@ -34,9 +34,7 @@ function normalizeInviteCode(text: string): string {
 export const joinInputSchema = z.object({
   code: z
     .string()
-    .check(
-      z.maxLength(MAX_INPUT_LENGTH, { abort: true }),
-      z.overwrite(normalizeInviteCode),
-      z.length(INVITE_CODE_LENGTH),
-    ),
+    .max(MAX_INPUT_LENGTH)
+    .transform(normalizeInviteCode)
+    .pipe(z.string().length(INVITE_CODE_LENGTH)),
 });

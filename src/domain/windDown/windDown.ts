@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Sleep } from '../events/sleep';
 import { getMinutesBetween } from '../time/duration';

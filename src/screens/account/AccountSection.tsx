@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteBabyButton } from './DeleteBabyButton';
-import { DisplayNameSheet } from './DisplayNameSheet';
-import { useSignOut } from './useSignOut';
 import { Button } from '../../components/Button';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { IconTile } from '../../components/IconTile';
@@ -20,6 +17,9 @@ import { selectIsOwner } from '../../store/babies/babySelectors';
 import { selectSessionUser } from '../../store/runtime/runtimeSlice';
 import { PremiumSettingsRow } from '../premium/PremiumSettingsRow';
 import { useReturnToToday } from '../sharing/useReturnToToday';
+import { DeleteBabyButton } from './DeleteBabyButton';
+import { DisplayNameSheet } from './DisplayNameSheet';
+import { useSignOut } from './useSignOut';
 
 export function AccountSection() {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
 
 import { Button } from '../../components/Button';
 import { ErrorMessage } from '../../components/ErrorMessage';
@@ -14,7 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { deleteAccount } from '../../store/account/accountThunks';
 import { selectSessionUser } from '../../store/runtime/runtimeSlice';
 
-const formSchema = z.pick(signInSchema, { password: true });
+const formSchema = signInSchema.pick({ password: true });
 
 export function DeleteAccountForm() {
   const { t } = useTranslation();

@@ -2,8 +2,6 @@ import { useNavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteAccountForm } from './DeleteAccountForm';
-import { OwnedBabyCard } from './OwnedBabyCard';
 import { Screen } from '../../components/screen/Screen';
 import { StackHeader } from '../../components/screen/ScreenHeader';
 import { ScreenIntro } from '../../components/screen/ScreenIntro';
@@ -12,6 +10,8 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectOwnedBabies } from '../../store/babies/babySelectors';
 import { BillingWarning } from '../premium/BillingWarning';
+import { DeleteAccountForm } from './DeleteAccountForm';
+import { OwnedBabyCard } from './OwnedBabyCard';
 
 export function DeleteAccountScreen({ navigation, route }: ScreenProps<'DeleteAccount'>) {
   const { t } = useTranslation();

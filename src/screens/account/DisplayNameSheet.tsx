@@ -1,7 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/inputs/FormTextField';

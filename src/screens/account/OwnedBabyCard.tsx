@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { DeleteBabyButton } from './DeleteBabyButton';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { ItemText } from '../../components/ItemText';
@@ -10,6 +9,7 @@ import { sortMembers } from '../../domain/sharing/members';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectMembers } from '../../store/babies/babySelectors';
 import { TransferBabyButton } from '../sharing/TransferBabyButton';
+import { DeleteBabyButton } from './DeleteBabyButton';
 
 /** The ways in which an owner can give up a baby before deleting their account. */
 export function OwnedBabyCard({ baby }: { baby: Baby }) {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { AppError, ERROR_CODES, type ErrorCode } from '../../domain/errors';
 

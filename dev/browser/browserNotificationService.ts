@@ -1,5 +1,5 @@
-import { PREVIEW_SETTINGS_KEY, readPreviewSettings, type PreviewSettings } from './previewSettings';
 import type { NotificationService } from '../../src/services/notifications/notificationService';
+import { PREVIEW_SETTINGS_KEY, readPreviewSettings, type PreviewSettings } from './previewSettings';
 
 async function writePreviewSettings(changes: PreviewSettings) {
   localStorage.setItem(PREVIEW_SETTINGS_KEY, JSON.stringify({ ...readPreviewSettings(), ...changes }));

@@ -8,14 +8,14 @@ import { createFirebaseClient } from '../../src/services/firebase/firebaseClient
 import type { Services } from '../../src/services/services';
 import { connectEmulators } from '../connectEmulators';
 import { EMULATOR_FIREBASE_OPTIONS } from '../emulatorSettings';
-import { BrowserDateTimePicker } from './BrowserDateTimePicker';
-import { browserDeviceService } from './browserDeviceService';
-import { browserNetworkService } from './browserNetworkService';
-import { readPreviewSettings } from './previewSettings';
 import { createFakeBilling } from '../FakeBilling';
 import { createFakePush } from '../FakePush';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserDeviceService } from './browserDeviceService';
 import { createBrowserFileService } from './browserFileService';
+import { browserNetworkService } from './browserNetworkService';
 import { createBrowserNotificationService } from './browserNotificationService';
+import { readPreviewSettings } from './previewSettings';
 
 /** Replaces the services and inputs that need a phone. */
 export function createBrowserProps(): { services: Services; inputs: NativeInputs } {

@@ -1,7 +1,7 @@
-import { Column } from './Layout';
-import { Text } from './Text';
 import { applyOpacity, type Tone } from '../theme/colors';
 import { useTheme } from '../theme/theme';
+import { Column } from './Layout';
+import { Text } from './Text';
 
 const SIZE = 44;
 

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
-import { Text } from './Text';
 import type { Tone } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { radii, spacing } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
 
 interface BadgeProps {
   label: string;

@@ -1,9 +1,9 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { Touchable } from './Touchable';
 import { applyOpacity, type Tone } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { radii, spacing } from '../theme/tokens';
+import { Touchable } from './Touchable';
 
 interface CardProps extends ViewProps {
   /** Tints the card. Without it the card is a plain surface. */

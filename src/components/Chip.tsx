@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
+import type { Tone } from '../theme/colors';
+import { useTheme } from '../theme/theme';
+import { radii, sizes, spacing } from '../theme/tokens';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import type { Tone } from '../theme/colors';
-import { useTheme } from '../theme/theme';
-import { radii, sizes, spacing } from '../theme/tokens';
 
 interface ChipProps extends Action {
   isSelected: boolean;

@@ -1,9 +1,9 @@
+import { useRequest } from '../hooks/useRequest';
 import { Button, type ButtonVariant } from './Button';
 import { ErrorMessage } from './ErrorMessage';
 import type { IconName } from './Icon';
 import { useConfirmation } from './overlays/DialogProvider';
 import { useToast } from './overlays/ToastProvider';
-import { useRequest } from '../hooks/useRequest';
 
 export interface ConfirmedRequestButtonProps {
   label: string;

@@ -1,12 +1,12 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../theme/tokens';
 import { Button, type Action } from './Button';
 import type { IconName } from './Icon';
 import { MoonIllustration } from './illustrations/MoonIllustration';
 import { Column } from './Layout';
 import { Text } from './Text';
-import { spacing } from '../theme/tokens';
 
 interface EmptyStateProps {
   icon: IconName;

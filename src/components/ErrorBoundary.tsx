@@ -2,9 +2,9 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useTheme } from '../theme/theme';
 import { EmptyState } from './EmptyState';
 import { Column } from './Layout';
-import { useTheme } from '../theme/theme';
 
 function CrashNotice({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();

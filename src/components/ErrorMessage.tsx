@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
+import { spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
-import { spacing } from '../theme/tokens';
 
 /** Shows and announces `message`; renders nothing without one. */
 export function ErrorMessage({ message }: { message: string | undefined }) {

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import type { Action } from './Button';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { radii, sizes } from '../theme/tokens';
+import type { Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 interface IconButtonProps extends Action {
   icon: IconName;

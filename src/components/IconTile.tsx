@@ -1,8 +1,8 @@
-import { Icon, type IconName } from './Icon';
-import { Column } from './Layout';
 import { applyOpacity, type Tone } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { radii } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
 
 export interface IconTileProps {
   icon: IconName;

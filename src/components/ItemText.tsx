@@ -1,6 +1,6 @@
+import type { ColorName } from '../theme/colors';
 import { Column } from './Layout';
 import { Text } from './Text';
-import type { ColorName } from '../theme/colors';
 
 export interface ItemTextProps {
   title: string;

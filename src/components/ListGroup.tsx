@@ -1,9 +1,9 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from './Card';
 import { useTheme } from '../theme/theme';
 import { spacing } from '../theme/tokens';
+import { Card } from './Card';
 
 /** A card of rows with a divider between each pair. */
 export function ListGroup({ children }: PropsWithChildren) {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { ItemText, type ItemTextProps } from './ItemText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { spacing } from '../theme/tokens';
 
 interface ListRowProps extends ItemTextProps {
   leading?: ReactNode;

@@ -2,6 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { Tone } from '../theme/colors';
+import { spacing } from '../theme/tokens';
 import { Button, type Action } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -9,8 +11,6 @@ import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
 import { ItemText } from './ItemText';
 import { Row } from './Layout';
-import type { Tone } from '../theme/colors';
-import { spacing } from '../theme/tokens';
 
 interface NoticeCardProps {
   icon: IconName;

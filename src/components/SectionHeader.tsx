@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../theme/tokens';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
-import { spacing } from '../theme/tokens';
 
 interface SectionHeaderProps {
   title: string;

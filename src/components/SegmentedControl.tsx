@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+import { useTheme } from '../theme/theme';
+import { radii, sizes, spacing } from '../theme/tokens';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useTheme } from '../theme/theme';
-import { radii, sizes, spacing } from '../theme/tokens';
 
 interface SegmentedControlProps<Value> {
   label: string;

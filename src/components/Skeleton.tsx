@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Column } from './Layout';
 import { useTheme } from '../theme/theme';
 import { radii } from '../theme/tokens';
+import { Column } from './Layout';
 
 /** A loading state: one placeholder block for each entry of `heights`. */
 export function Skeleton({ heights }: { heights: readonly number[] }) {

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { NightSky } from './illustrations/NightSky';
-import { Row } from './Layout';
 import { useTheme } from '../theme/theme';
 import { radii, spacing } from '../theme/tokens';
+import { NightSky } from './illustrations/NightSky';
+import { Row } from './Layout';
 
 /** A night-sky card with a row of `figures` along its bottom edge. */
 export function SkyCard({ figures, children }: PropsWithChildren<{ figures: ReactNode }>) {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Switch } from 'react-native';
 
+import { useTheme } from '../theme/theme';
 import type { ItemTextProps } from './ItemText';
 import { ListRow } from './ListRow';
-import { useTheme } from '../theme/theme';
 
 interface SwitchRowProps extends ItemTextProps {
   leading?: ReactNode;

@@ -1,5 +1,5 @@
-import type { IconTileProps } from './IconTile';
 import type { EventContent } from '../domain/events/event';
+import type { IconTileProps } from './IconTile';
 
 /** The icon and tone of each kind of event, on every screen. */
 export const EVENT_APPEARANCE: Record<EventContent['kind'], Pick<IconTileProps, 'icon' | 'tone'>> = {

@@ -1,7 +1,7 @@
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { MOON_PATH } from './shapes';
 import { useTheme } from '../../theme/theme';
+import { MOON_PATH } from './shapes';
 
 /** With `hasHalo` the crescent takes the middle 40% of `size`. */
 export function Moon({ size, hasHalo }: { size: number; hasHalo?: boolean }) {

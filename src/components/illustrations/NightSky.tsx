@@ -2,8 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { STARS } from './shapes';
 import { useTheme } from '../../theme/theme';
+import { STARS } from './shapes';
 
 /** A container with the starry gradient behind its children. */
 export function NightSky({ style, children, ...props }: ViewProps) {

@@ -4,10 +4,10 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTheme } from '../../theme/theme';
 import { Moon } from './Moon';
 import { NightSky } from './NightSky';
 import { Waves } from './Waves';
-import { useTheme } from '../../theme/theme';
 
 /** The moon over waves, as the `banner` of a screen. `height` excludes the status bar. */
 export function SkyBanner({ height, children }: PropsWithChildren<{ height: number }>) {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { WAVE_PATHS } from './shapes';
 import { useTheme } from '../../theme/theme';
+import { WAVE_PATHS } from './shapes';
 
 interface WavesProps {
   height: number;

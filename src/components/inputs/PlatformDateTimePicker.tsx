@@ -2,10 +2,10 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import type { DateTimePickerProps } from './nativeInputs';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectLanguageTag, selectUses24HourClock } from '../../store/preferences/preferenceSelectors';
 import { useTheme } from '../../theme/theme';
+import type { DateTimePickerProps } from './nativeInputs';
 
 /** The picker runs in UTC, so that the phone's zone and clock changes cannot shift a picked value. */
 function getPickerOptions({ mode, value, min, max, onChange }: DateTimePickerProps) {

@@ -1,11 +1,11 @@
 import { use, useState, type ReactNode, type RefCallback } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { FieldFrame, type FieldProps } from './FieldFrame';
-import { useNativeInputs, type FocusTarget } from './nativeInputs';
 import { useTheme } from '../../theme/theme';
 import { fontFamilies, sizes, spacing } from '../../theme/tokens';
 import { IsInSheetContext } from '../overlays/Sheet';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { useNativeInputs, type FocusTarget } from './nativeInputs';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   /** Uses `label` as the placeholder, for a field whose purpose is obvious. */

@@ -1,9 +1,10 @@
 import { BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { createContext, useCallback, useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../../hooks/useServices';
 import { MOTION_DURATION_MS, spacing } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
@@ -31,6 +32,7 @@ export function Sheet({
   children,
 }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
+  const { device } = useServices();
   const insets = useSafeAreaInsets();
   const registerSheet = useSheetRegistry();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -48,16 +50,13 @@ export function Sheet({
   useEffect(() => {
     modalRef.current?.present();
     const unregisterSheet = registerSheet();
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
+    const unsubscribeFromBackButton = device.subscribeToBackButton(requestClose);
     return () => {
       Keyboard.dismiss();
       unregisterSheet();
-      backSubscription.remove();
+      unsubscribeFromBackButton();
     };
-  }, [registerSheet, requestClose]);
+  }, [device, registerSheet, requestClose]);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,

@@ -1,8 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { use, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { applyOpacity } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { sizes, spacing } from '../../theme/tokens';
 
@@ -43,7 +45,15 @@ export function Screen({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer && <View style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}>
+          <LinearGradient
+            colors={[applyOpacity(colors.background, 0), colors.background]}
+            style={styles.fade}
+          />
+          {footer}
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -56,6 +66,14 @@ const centeredColumn = {
 } as const;
 
 const styles = StyleSheet.create({
+  fade: {
+    position: 'absolute',
+    top: -spacing.xl,
+    left: 0,
+    right: 0,
+    height: spacing.xl,
+    pointerEvents: 'none',
+  },
   fill: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   content: { ...centeredColumn, flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },

@@ -18,5 +18,7 @@ export interface DeviceService {
   openSystemSettings(): Promise<void>;
   /** Reads a text file that ships with the app. `assetId` is the default export of the imported file. */
   readTextAsset(assetId: number): Promise<string>;
+  /** Calls `listener` for Android's back button, in place of the default navigation. */
+  subscribeToBackButton(listener: () => void): Unsubscribe;
   subscribeToAppState(listener: (isForeground: boolean) => void): Unsubscribe;
 }

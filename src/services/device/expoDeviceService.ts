@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getCalendars, getLocales } from 'expo-localization';
-import { AppState, Linking, Share } from 'react-native';
+import { AppState, BackHandler, Linking, Share } from 'react-native';
 
 import type { DeviceService } from './deviceService';
 
@@ -30,6 +30,13 @@ export const expoDeviceService: DeviceService = {
     const { localUri } = await Asset.fromModule(assetId).downloadAsync();
     if (localUri === null) throw new Error(`asset ${assetId} has no localUri after downloadAsync`);
     return new File(localUri).text();
+  },
+  subscribeToBackButton(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
+    return () => subscription.remove();
   },
   subscribeToAppState(listener) {
     const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));

@@ -1,7 +1,3 @@
-import { retry } from 'es-toolkit/function';
-
-import { selectCachedEntries, selectOlderLog, selectOlderLogEnd } from './historySelectors';
-import { beginPageLoad, failPageLoad, receivePage } from './historySlice';
 import type { Baby } from '../../domain/baby/baby';
 import { getErrorCode } from '../../domain/errors';
 import { getEventTime, type BabyEvent } from '../../domain/events/event';
@@ -13,17 +9,12 @@ import {
   PAGE_DAYS,
   type HistoryPage,
 } from '../../domain/history/historyPage';
-import { SECOND_MS } from '../../domain/time/duration';
 import type { EventCollection } from '../../services/events/eventService';
 import { selectCachedCollection } from '../events/eventSelectors';
+import { retryRead } from '../retryRead';
 import type { AppThunk, RootState } from '../types';
-
-/** Sync resets the connection on reconnect and on foreground, which fails any read in flight. */
-const RETRY_OPTIONS = {
-  retries: 2,
-  delay: SECOND_MS / 2,
-  shouldRetry: (error: unknown) => getErrorCode(error) === 'offline',
-};
+import { selectCachedEntries, selectOlderLog, selectOlderLogEnd } from './historySelectors';
+import { beginPageLoad, failPageLoad, receivePage } from './historySlice';
 
 function selectCachedRevisions(state: RootState, collections: EventCollection[]): BabyEvent[] {
   return collections.flatMap((collection) =>
@@ -68,7 +59,7 @@ export function loadOlderPage(baby: Baby, filter: HistoryFilter): AppThunk<Promi
     const request = { baby, filter, end: log?.start ?? selectOlderLogEnd(getState(), baby, filter) };
     dispatch(beginPageLoad(request));
     try {
-      const page = await retry(() => dispatch(fetchOlderPage(baby, filter, request.end)), RETRY_OPTIONS);
+      const page = await retryRead(() => dispatch(fetchOlderPage(baby, filter, request.end)));
       dispatch(receivePage({ ...request, page }));
     } catch (error) {
       dispatch(failPageLoad({ ...request, errorCode: getErrorCode(error) }));

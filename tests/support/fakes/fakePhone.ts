@@ -35,6 +35,7 @@ export function createFakePhone(initialNow: number, localeFields: Partial<Device
   const time = createEmitter(initialNow);
   const connectivity = createEmitter(true);
   const foreground = createEmitter(true);
+  const backButton = createEmitter<void>(undefined);
   const device = {
     locale: {
       languageTags: ['en-GB'],
@@ -55,6 +56,8 @@ export function createFakePhone(initialNow: number, localeFields: Partial<Device
     openSystemSettings: async (): Promise<void> => void device.settingsOpenCount++,
     // Under Jest an imported asset is its file path.
     readTextAsset: async (assetId: number): Promise<string> => readFileSync(assetId, 'utf8'),
+    subscribeToBackButton: backButton.subscribeToChanges,
+    pressBackButton: backButton.setValue,
     subscribeToAppState: foreground.subscribeToChanges,
     setIsForeground: foreground.setValue,
   };

@@ -13,6 +13,10 @@ const PLATFORM_IMPORTS = {
   regex: '^(react|expo|@react|@expo)',
   message: 'src/domain must stay platform-free.',
 };
+const ZOD_IMPORTS = {
+  regex: '^zod(?!/v3$)',
+  message: 'Import zod/v3; the other entry points add 0.4 MB to the bundle.',
+};
 const UI_LAYERS = ['screens', 'navigation', 'components', 'hooks'];
 
 function forbidLayers(...layers) {
@@ -26,7 +30,7 @@ function restrictImports(files, ...patterns) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, ...patterns] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, ZOD_IMPORTS, ...patterns] }] },
   };
 }
 
@@ -45,8 +49,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
-          'newlines-between': 'always',
+          groups: ['builtin', 'external', 'parent', 'sibling'],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],

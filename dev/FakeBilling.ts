@@ -1,11 +1,11 @@
 import { delay } from 'es-toolkit/promise';
 
-import { getBillingScript } from './billingScript';
 import type { StoreBillingModule, StorePurchase } from '../modules/store-billing';
 import { PLANS, PRODUCT_ID_BY_PLAN, type Plan } from '../src/domain/premium/plans';
 import type { BillingService } from '../src/services/billing/billingService';
 import { createStoreBillingService } from '../src/services/billing/storeBillingService';
 import { callFunction, type FirebaseClient } from '../src/services/firebase/firebaseClient';
+import { getBillingScript } from './billingScript';
 
 const PRICE_BY_PLAN: Record<Plan, number> = { m1: 7.99, m3: 19.99, m12: 49.99 };
 

@@ -3,8 +3,6 @@ import { scheduleNotificationAsync } from 'expo-notifications';
 import { onSnapshot, type DocumentSnapshot } from 'firebase/firestore';
 import { Platform } from 'react-native';
 
-import { getPreviewPermissionStatus } from './browser/browserNotificationService';
-import type { FakeDelivery } from './functions/push';
 import type { NotificationContent } from '../src/domain/reminders/notification';
 import type { FirebaseClient } from '../src/services/firebase/firebaseClient';
 import { getPermissionStatus, toContentInput } from '../src/services/notifications/expoNotificationService';
@@ -12,6 +10,8 @@ import { createDeviceRegistry } from '../src/services/push/deviceRegistry';
 import { createMessageDispatcher } from '../src/services/push/messageDispatcher';
 import type { PushService } from '../src/services/push/pushService';
 import type { Unsubscribe } from '../src/services/subscription';
+import { getPreviewPermissionStatus } from './browser/browserNotificationService';
+import type { FakeDelivery } from './functions/push';
 
 const browserSystem = {
   getPermissionStatus: getPreviewPermissionStatus,

@@ -2,8 +2,8 @@ import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
-import { EMULATOR_PORTS } from './emulatorSettings';
 import type { FirebaseClient } from '../src/services/firebase/firebaseClient';
+import { EMULATOR_PORTS } from './emulatorSettings';
 
 export function connectEmulators({ auth, firestore, functions }: FirebaseClient, host: string): void {
   connectAuthEmulator(auth, `http://${host}:${EMULATOR_PORTS.auth}`, { disableWarnings: true });

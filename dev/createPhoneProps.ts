@@ -1,12 +1,12 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+import { platformInputs } from '../src/components/inputs/platformInputs';
+import { createNativeFirebaseClient, createNativeServices } from '../src/services/createNativeServices';
 import { connectEmulators } from './connectEmulators';
 import { EMULATOR_FIREBASE_OPTIONS, LOOPBACK_HOST } from './emulatorSettings';
 import { createFakeBilling } from './FakeBilling';
 import { createFakePush } from './FakePush';
-import { platformInputs } from '../src/components/inputs/platformInputs';
-import { createNativeFirebaseClient, createNativeServices } from '../src/services/createNativeServices';
 
 /** The address at which an Android virtual device reaches its host computer's loopback. */
 const ANDROID_HOST_ALIAS = '10.0.2.2';

@@ -1,9 +1,9 @@
 import { chromium } from '@playwright/test';
 
-import { getChromiumLaunchOptions } from './chromium';
-import { runMain } from './processes';
 import { MOON_PATH, STARS, WAVE_PATHS } from '../src/components/illustrations/shapes';
 import { lightColors as colors } from '../src/theme/colors';
+import { getChromiumLaunchOptions } from './chromium';
+import { runMain } from './processes';
 
 // Every drawing uses a 100 × 100 view box.
 const [BACK_WAVE, MIDDLE_WAVE, FRONT_WAVE] = WAVE_PATHS;

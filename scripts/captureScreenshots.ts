@@ -1,9 +1,9 @@
 import path from 'node:path';
 
-import { runCommand, runMain } from './processes';
 import { withFunctionTriggersDisabled } from '@firebase/rules-unit-testing';
 
 import { runWithEmulators } from '../dev/server/emulators';
+import { runCommand, runMain } from './processes';
 
 runMain(async () => {
   const [outputDirectory, ...playwrightArguments] = process.argv.slice(2);

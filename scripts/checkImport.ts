@@ -1,7 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { runMain } from './processes';
 import { DEFAULT_DAY_SETTINGS, type ScheduleSettings } from '../src/domain/baby/baby';
 import { classifySleeps } from '../src/domain/events/classifySleeps';
 import type { EventContent } from '../src/domain/events/event';
@@ -10,6 +9,7 @@ import { parseTables } from '../src/domain/transfer/parseTables';
 import { findQuestion, type ImportQuestion } from '../src/domain/transfer/questions';
 import type { SkippedRow } from '../src/domain/transfer/skippedRow';
 import { getI18n } from '../src/i18n/i18n';
+import { runMain } from './processes';
 
 const { t } = getI18n('en');
 

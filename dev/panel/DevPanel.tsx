@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 
-import { BillingControls } from './BillingControls';
 import { Icon } from '../../src/components/Icon';
 import { IconButton } from '../../src/components/IconButton';
 import { Screen } from '../../src/components/screen/Screen';
@@ -11,6 +10,7 @@ import { useAppSelector } from '../../src/hooks/useStore';
 import { selectSessionUser } from '../../src/store/runtime/runtimeSlice';
 import { useTheme } from '../../src/theme/theme';
 import { sizes, spacing } from '../../src/theme/tokens';
+import { BillingControls } from './BillingControls';
 
 const TITLE = 'Developer panel';
 

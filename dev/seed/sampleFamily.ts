@@ -1,9 +1,9 @@
-import { createSampleLog } from './sampleLog';
-import { seedBaby, seedEvents, seedMembership, seedUser } from './seedDatabase';
-import { TEST_LOGINS } from './testLogins';
 import { addDays } from '../../src/domain/time/calendar';
 import { DAY_MS } from '../../src/domain/time/duration';
 import { getCalendarDate } from '../../src/domain/time/zonedTime';
+import { createSampleLog } from './sampleLog';
+import { seedBaby, seedEvents, seedMembership, seedUser } from './seedDatabase';
+import { TEST_LOGINS } from './testLogins';
 
 const LOGGED_DAYS = 30;
 const BABIES = [

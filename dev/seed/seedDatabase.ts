@@ -4,7 +4,6 @@ import { chunk } from 'es-toolkit/array';
 import { getAuth } from 'firebase-admin/auth';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { TEST_PASSWORD } from './testLogins';
 import {
   getAdminApp,
   getBabies,
@@ -19,6 +18,7 @@ import { DEFAULT_DAY_SETTINGS, getMembershipId, type Baby } from '../../src/doma
 import { getEventTime, type EventContent } from '../../src/domain/events/event';
 import { createRevision, getRevisionDocumentId } from '../../src/domain/events/revision';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time/duration';
+import { TEST_PASSWORD } from './testLogins';
 
 const BATCH_SIZE = 400;
 const REMAINING_TRIAL_DAYS = 12;

@@ -4,10 +4,10 @@ import { withFunctionTriggersDisabled } from '@firebase/rules-unit-testing';
 
 import { runCommand, runMain } from '../../scripts/processes';
 import { LOOPBACK_HOST } from '../emulatorSettings';
-import { runWithEmulators } from './emulators';
-import { selectLanHost } from './host';
 import { seedSampleFamily } from '../seed/sampleFamily';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
+import { runWithEmulators } from './emulators';
+import { selectLanHost } from './host';
 
 const METRO_PORT = '8081';
 

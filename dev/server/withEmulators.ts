@@ -1,5 +1,5 @@
-import { runWithEmulators } from './emulators';
 import { runCommand, runMain } from '../../scripts/processes';
+import { runWithEmulators } from './emulators';
 
 runMain(async () => {
   const [command, ...args] = process.argv.slice(2);

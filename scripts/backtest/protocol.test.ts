@@ -1,6 +1,6 @@
+import { addDays } from '../../src/domain/time/calendar';
 import { replayLog } from './protocol';
 import { parseSleepLog } from './sleepLog';
-import { addDays } from '../../src/domain/time/calendar';
 
 function createLog(dayCount) {
   const rows = Array.from({ length: dayCount }, (_, index) => addDays('2020-10-01', index)).flatMap(

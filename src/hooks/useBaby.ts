@@ -1,7 +1,7 @@
-import { createRequiredContext } from './createRequiredContext';
-import { useAppSelector } from './useStore';
 import type { Baby } from '../domain/baby/baby';
 import type { RootState } from '../store/types';
+import { createRequiredContext } from './createRequiredContext';
+import { useAppSelector } from './useStore';
 
 export const [ActiveBabyContext, useBaby] = createRequiredContext<Baby>('ActiveBabyContext');
 

@@ -1,9 +1,9 @@
-import { useBaby } from './useBaby';
-import { useRequest } from './useRequest';
-import { useAppDispatch } from './useStore';
 import { useToast } from '../components/overlays/ToastProvider';
 import type { BabyProfile } from '../domain/baby/baby';
 import { updateBaby } from '../store/babies/babyThunks';
+import { useBaby } from './useBaby';
+import { useRequest } from './useRequest';
+import { useAppDispatch } from './useStore';
 
 /** Saves a change to the active baby's settings, with its pending and error state. */
 export function useBabyUpdate() {

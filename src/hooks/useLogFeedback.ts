@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useBaby } from './useBaby';
-import { useFormatters } from './useFormatters';
-import { useServices } from './useServices';
-import { useAppStore } from './useStore';
 import { useToast } from '../components/overlays/ToastProvider';
 import type { EventChange } from '../domain/events/revision';
 import { applyEventChanges } from '../store/events/eventThunks';
 import { selectSchedule } from '../store/schedule/scheduleSelectors';
+import { useBaby } from './useBaby';
+import { useFormatters } from './useFormatters';
+import { useServices } from './useServices';
+import { useAppStore } from './useStore';
 
 /** Confirms a change to the active baby's log with a haptic and a toast that offers undo. */
 export function useLogFeedback() {

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from './useServices';
 import { getErrorCode, type ErrorCode } from '../domain/errors';
+import { useServices } from './useServices';
 
 /**
  * Tracks one asynchronous user action. A call during a pending one is ignored, and `requestId` stays the

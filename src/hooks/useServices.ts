@@ -1,4 +1,4 @@
-import { createRequiredContext } from './createRequiredContext';
 import type { Services } from '../services/services';
+import { createRequiredContext } from './createRequiredContext';
 
 export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

@@ -1,6 +1,6 @@
+import { parseTime } from '../../tests/support/fixtures';
 import { createFormatters } from './formatters';
 import { getI18n } from './i18n';
-import { parseTime } from '../../tests/support/fixtures';
 
 function createTestFormatters({ language = 'en', ...options } = {}) {
   return createFormatters(getI18n(language).t, {

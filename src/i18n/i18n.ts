@@ -4,10 +4,10 @@ import 'intl-pluralrules';
 import { memoize } from 'es-toolkit/function';
 import { createInstance } from 'i18next';
 
+import type { Language } from '../domain/account/user';
 import { en } from './en';
 import { es } from './es';
 import { fr } from './fr';
-import type { Language } from '../domain/account/user';
 
 export const TRANSLATIONS: Record<Language, typeof en> = { en, es, fr };
 

@@ -3,13 +3,13 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 
-import { RootStack } from './RootStack';
-import { navigationRef } from './routes';
 import { SheetProvider } from '../components/overlays/SheetProvider';
 import { LogSheetProvider } from '../screens/log/LogSheetProvider';
 import { NotificationRouter } from '../screens/notifications/NotificationRouter';
 import { RevokedAccessDialog } from '../screens/sharing/RevokedAccessDialog';
 import { useTheme } from '../theme/theme';
+import { RootStack } from './RootStack';
+import { navigationRef } from './routes';
 
 export function AppNavigation() {
   const { scheme, colors } = useTheme();

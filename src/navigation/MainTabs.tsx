@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import type { TabParamList } from './routes';
-import { TabBar } from './TabBar';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { LearnScreen } from '../screens/learn/LearnScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 

@@ -1,7 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { MainTabs } from './MainTabs';
-import type { StackParamList } from './routes';
 import { useAppSelector } from '../hooks/useStore';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { AddBabyScreen, BabySetupScreen } from '../screens/babySetup/BabySetupScreen';
@@ -24,6 +22,8 @@ import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { selectActiveBaby, selectHasNoBaby } from '../store/babies/babySelectors';
 import { selectSessionUser } from '../store/runtime/runtimeSlice';
 import type { RootState } from '../store/types';
+import { MainTabs } from './MainTabs';
+import type { StackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 

@@ -2,13 +2,13 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { TabParamList } from './routes';
 import { Icon, type IconName } from '../components/Icon';
 import { Row } from '../components/Layout';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useTheme } from '../theme/theme';
 import { sizes, spacing } from '../theme/tokens';
+import type { TabParamList } from './routes';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Today: 'weather-night',

@@ -1,5 +1,5 @@
-import type { AppStore, RootState } from './types';
 import type { Unsubscribe } from '../services/subscription';
+import type { AppStore, RootState } from './types';
 
 /** Calls `listener` with the selected value now and whenever its identity changes. */
 export function observeStore<T>(

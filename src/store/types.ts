@@ -1,8 +1,8 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 
+import type { Services } from '../services/services';
 import type { createAppStore } from './createAppStore';
 import type { createRootReducer } from './rootReducer';
-import type { Services } from '../services/services';
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 export type AppStore = ReturnType<typeof createAppStore>;

@@ -11,9 +11,9 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { createMembership, findAllowedActors, isAllowed, resetDatabase } from './rulesEnvironment';
 import { DEFAULT_USER_SETTINGS } from '../../src/domain/account/user';
 import { createBaby } from '../support/fixtures';
+import { createMembership, findAllowedActors, isAllowed, resetDatabase } from './rulesEnvironment';
 
 const OWNER = ['owner'];
 const CAREGIVERS = ['member', 'owner'];

@@ -10,9 +10,9 @@ import {
   Timestamp,
 } from 'firebase/firestore';
 
-import { findAllowedActors, isAllowed, resetDatabase } from './rulesEnvironment';
 import { createSleepContent } from '../../src/domain/events/event';
 import { createEvent } from '../support/fixtures';
+import { findAllowedActors, isAllowed, resetDatabase } from './rulesEnvironment';
 
 const CAREGIVERS = ['member', 'owner'];
 const CONTENTS = {

@@ -1,5 +1,5 @@
-import { createEvent, parseTime } from './fixtures';
 import type { DiaperContent, DiaperEvent, FeedingContent, FeedingEvent } from '../../src/domain/events/event';
+import { createEvent, parseTime } from './fixtures';
 
 /** A bottle with no amount, unless `fields` say otherwise. */
 export function createFeeding(time: string, fields: Partial<FeedingEvent> = {}): FeedingEvent {

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { DocumentReference } from 'firebase-admin/firestore';
 
-import { createSignedInClient } from './emulatorClient';
 import { seedBaby, seedMembership } from '../../dev/seed/seedDatabase';
 import { getMemberships } from '../../functions/src/common/database';
 import type { Baby } from '../../src/domain/baby/baby';
+import { createSignedInClient } from './emulatorClient';
 
 /** Seeds a baby, and signs in as its owner. */
 export async function createOwnerAndBaby(fields: Partial<Baby> = {}) {

@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { parseTime } from './fixtures';
 import { HOUR_MS } from '../../src/domain/time/duration';
 import { readImportFiles, type ImportFile } from '../../src/domain/transfer/importFile';
 import { parseTables } from '../../src/domain/transfer/parseTables';
 import { findQuestion } from '../../src/domain/transfer/questions';
+import { parseTime } from './fixtures';
 
 export const HUCKLEBERRY_HEADER =
   'Type,Start,End,Duration,Start Condition,Start Location,End Condition,Notes';

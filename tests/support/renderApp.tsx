@@ -1,10 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
-import { createFakeServices, type FakeServices, type Scenario } from './fakes/fakeServices';
-import { parseTime } from './fixtures';
 import { App } from '../../src/App';
 import type { DateTimePickerProps, NativeInputs } from '../../src/components/inputs/nativeInputs';
+import { createFakeServices, type FakeServices, type Scenario } from './fakes/fakeServices';
+import { parseTime } from './fixtures';
 
 function TestPicker({ onChange, onClose }: DateTimePickerProps) {
   return <TextInput aria-label="Picker" onChangeText={onChange} onBlur={onClose} />;

@@ -1,7 +1,7 @@
 import { setImmediate as waitForNextTask } from 'node:timers/promises';
 
-import type { FakeServices } from './fakes/fakeServices';
 import { openSession, type Session } from '../../src/store/session/openSession';
+import type { FakeServices } from './fakes/fakeServices';
 
 const openSessions: Session[] = [];
 

@@ -1,11 +1,11 @@
-import { createDiaper, createFamily, getDiaperNotes, getSleepTimes, setTime } from './simulatedBackend';
-import { createTestDevice } from './testDevice';
 import { createSleepContent } from '../../src/domain/events/event';
 import { MINUTE_MS } from '../../src/domain/time/duration';
 import { selectDiapers, selectSleepEvents, selectSleeps } from '../../src/store/events/eventSelectors';
 import { saveSleep, toggleSleep } from '../../src/store/events/sleepThunks';
 import { selectSleepAmount } from '../../src/store/schedule/scheduleSelectors';
 import { createBaby, createEvent, createSleep, OWNER, parseTime } from '../support/fixtures';
+import { createDiaper, createFamily, getDiaperNotes, getSleepTimes, setTime } from './simulatedBackend';
+import { createTestDevice } from './testDevice';
 
 const baby = createBaby();
 

@@ -3,7 +3,6 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { disableNetwork, terminate } from 'firebase/firestore';
 
-import type { Backend, Connection } from './testDevice';
 import { seedBaby, seedMembership, seedUser } from '../../dev/seed/seedDatabase';
 import { getRevisions } from '../../functions/src/common/database';
 import type { SessionUser } from '../../src/domain/account/user';
@@ -11,6 +10,7 @@ import { EVENT_TYPES } from '../../src/domain/events/event';
 import { addDays } from '../../src/domain/time/calendar';
 import { getCalendarDate } from '../../src/domain/time/zonedTime';
 import { createSignedInClient } from '../support/emulatorClient';
+import type { Backend, Connection } from './testDevice';
 
 async function connectToEmulators(user: SessionUser): Promise<Connection> {
   const { client, babies, events, profile } = await createSignedInClient(user);

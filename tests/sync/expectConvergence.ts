@@ -1,7 +1,5 @@
 import { difference, orderBy, sortBy, uniq, uniqBy } from 'es-toolkit/array';
 
-import { getMarkers, type FaultRun } from './faultSchedule';
-import type { TestDevice } from './testDevice';
 import type { BabyEvent } from '../../src/domain/events/event';
 import {
   selectDiapers,
@@ -10,6 +8,8 @@ import {
   selectSleepEvents,
   selectSleeps,
 } from '../../src/store/events/eventSelectors';
+import { getMarkers, type FaultRun } from './faultSchedule';
+import type { TestDevice } from './testDevice';
 
 const sortById = (events: BabyEvent[]) => sortBy(events, ['id']);
 const getCareEvents = (device: TestDevice) => [

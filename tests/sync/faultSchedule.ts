@@ -2,12 +2,12 @@ import { hash } from 'node:crypto';
 
 import fc from 'fast-check';
 
-import { createTestDevice, type Backend, type TestDevice } from './testDevice';
 import { createSleepContent } from '../../src/domain/events/event';
 import { addMinutes, HOUR_MS, MINUTE_MS } from '../../src/domain/time/duration';
 import { selectDiapers, selectFeedings, selectSleeps } from '../../src/store/events/eventSelectors';
 import { applyEventChanges } from '../../src/store/events/eventThunks';
 import { saveSleep } from '../../src/store/events/sleepThunks';
+import { createTestDevice, type Backend, type TestDevice } from './testDevice';
 
 const SLEEP_SLOT_COUNT = 2;
 

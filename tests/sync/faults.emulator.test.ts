@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
+import { closeEmulatorClients } from '../support/emulatorClient';
 import { createEmulatorBackend, waitUntil } from './emulatorBackend';
 import { expectConvergence } from './expectConvergence';
 import { runSchedule, scheduleArbitrary } from './faultSchedule';
-import { closeEmulatorClients } from '../support/emulatorClient';
 
 const MAX_PAUSE_MS = 100;
 const CONVERGENCE_TIMEOUT_MS = 120_000;

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
+import { MINUTE_MS } from '../../src/domain/time/duration';
 import { expectConvergence } from './expectConvergence';
 import { runSchedule, scheduleArbitrary } from './faultSchedule';
 import { createSimulatedBackend } from './simulatedBackend';
-import { MINUTE_MS } from '../../src/domain/time/duration';
 
 const SCHEDULE_COUNT = Number(process.env.FAULT_SCHEDULE_COUNT ?? 30);
 const SEED = Number(process.env.FAULT_SEED ?? 1);

@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit/math';
 
-import { createDiaper, createFamily, getDiaperNotes, getSleepTimes, setTime } from './simulatedBackend';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/time/duration';
 import { selectForgottenSleep } from '../../src/store/events/eventSelectors';
 import { createEvent, createSleep, parseTime } from '../support/fixtures';
+import { createDiaper, createFamily, getDiaperNotes, getSleepTimes, setTime } from './simulatedBackend';
 
 /** Returns one diaper per hour, going back from `lastTime`. */
 const createHourlyDiapers = (count, lastTime, fields) =>

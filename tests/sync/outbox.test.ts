@@ -1,5 +1,3 @@
-import { createDiaper, createFamily, getDiaperNotes, setTime } from './simulatedBackend';
-import { createTestDevice } from './testDevice';
 import { AppError } from '../../src/domain/errors';
 import { MINUTE_MS, SECOND_MS } from '../../src/domain/time/duration';
 import { selectDiapers, selectOutboxEntries } from '../../src/store/events/eventSelectors';
@@ -9,6 +7,8 @@ import {
   selectWaitingRevisions,
 } from '../../src/store/sync/syncSelectors';
 import { createEvent, OWNER } from '../support/fixtures';
+import { createDiaper, createFamily, getDiaperNotes, setTime } from './simulatedBackend';
+import { createTestDevice } from './testDevice';
 
 const permissionError = new AppError('permissionDenied', 'permission-denied');
 const spyOnWrites = (phone) => jest.spyOn(phone.getServices().events, 'writeRevision');

@@ -1,11 +1,11 @@
 import { remove } from 'es-toolkit/array';
 
-import { createDiaper, createFamily, getDiaperNotes } from './simulatedBackend';
 import { AppError } from '../../src/domain/errors';
 import { MINUTE_MS, SECOND_MS } from '../../src/domain/time/duration';
 import { receiveBaby } from '../../src/store/babies/babiesSlice';
 import { selectBabies } from '../../src/store/babies/babySelectors';
 import { createBaby, createEvent, MEMBER } from '../support/fixtures';
+import { createDiaper, createFamily, getDiaperNotes } from './simulatedBackend';
 
 const events = [createEvent(createDiaper('11:00', 'private note'))];
 const readStoredText = (phone) => [...phone.getServices().storage.rows.values()].join();

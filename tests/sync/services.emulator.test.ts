@@ -2,8 +2,6 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { disableNetwork, setLogLevel } from 'firebase/firestore';
 
-import { createEmulatorBackend, waitUntil } from './emulatorBackend';
-import { createTestDevice } from './testDevice';
 import { compactEvent } from '../../functions/src/events/removeSupersededRevisions';
 import { createSleepContent } from '../../src/domain/events/event';
 import { HOUR_MS } from '../../src/domain/time/duration';
@@ -11,6 +9,8 @@ import { selectRunningSleep, selectSleepEvents } from '../../src/store/events/ev
 import { toggleSleep } from '../../src/store/events/sleepThunks';
 import { closeEmulatorClients, createSignedInClient } from '../support/emulatorClient';
 import { createEvent } from '../support/fixtures';
+import { createEmulatorBackend, waitUntil } from './emulatorBackend';
+import { createTestDevice } from './testDevice';
 
 /** How long a test waits to conclude that the SDK reports nothing. */
 const SILENCE_MS = 500;

@@ -1,11 +1,11 @@
-import { createSimulatedConnection } from './simulatedConnection';
-import { createSimulatedDatabase } from './simulatedDatabase';
-import { createTestDevice, type TestDevice } from './testDevice';
 import type { SessionUser } from '../../src/domain/account/user';
 import type { BabyEvent, DiaperContent } from '../../src/domain/events/event';
 import { selectDiapers, selectSleeps } from '../../src/store/events/eventSelectors';
 import { createFakeServices } from '../support/fakes/fakeServices';
 import { createBaby, formatTime, MEMBER, OWNER, parseTime } from '../support/fixtures';
+import { createSimulatedConnection } from './simulatedConnection';
+import { createSimulatedDatabase } from './simulatedDatabase';
+import { createTestDevice, type TestDevice } from './testDevice';
 
 afterEach(() => {
   jest.clearAllTimers();

@@ -1,5 +1,3 @@
-import type { SimulatedDatabase, StoredRevision } from './simulatedDatabase';
-import type { Connection } from './testDevice';
 import { AppError } from '../../src/domain/errors';
 import { getEventTime, type BabyEvent } from '../../src/domain/events/event';
 import type { EventCollection, EventService, RevisionBatch } from '../../src/services/events/eventService';
@@ -8,6 +6,8 @@ import { createFakeEvents } from '../support/fakes/fakeEvents';
 import { createEmitter } from '../support/fakes/fakePhone';
 import { createFakeBabies, createFakeProfile } from '../support/fakes/fakeProfiles';
 import type { FakeServer } from '../support/fakes/fakeServer';
+import type { SimulatedDatabase, StoredRevision } from './simulatedDatabase';
+import type { Connection } from './testDevice';
 
 interface SimulatedServer {
   server: FakeServer;

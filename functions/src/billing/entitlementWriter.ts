@@ -1,8 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { getPurchases } from './collections';
 import { getPremiumExpiry, type Entitlement } from '../../../src/domain/premium/entitlement';
 import { getBabies, getEntitlements } from '../common/database';
+import { getPurchases } from './collections';
 
 type AccountSnapshot = Awaited<ReturnType<typeof readAccount>>;
 

@@ -1,11 +1,11 @@
 import { compact, uniq } from 'es-toolkit/array';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { buildEntitlement } from '../../../src/domain/premium/entitlement';
+import { getDatabase, getUsers } from '../common/database';
 import { getBillingAccounts, getPurchaseId, getPurchases, type PurchaseRecord } from './collections';
 import { readAccount, writeEntitlement } from './entitlementWriter';
 import type { StoreSubscription } from './storeClient';
-import { buildEntitlement } from '../../../src/domain/premium/entitlement';
-import { getDatabase, getUsers } from '../common/database';
 
 async function findTokenOwnerId(transaction: Transaction, accountToken: string | null) {
   if (!accountToken) return undefined;

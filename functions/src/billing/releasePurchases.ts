@@ -1,5 +1,5 @@
-import { getBillingAccounts, getPurchases } from './collections';
 import { getDatabase, getEntitlements } from '../common/database';
+import { getBillingAccounts, getPurchases } from './collections';
 
 /** Deletes the user's billing data, after which another account can restore their subscription. */
 export function releasePurchases(userId: string): Promise<void> {

@@ -1,8 +1,8 @@
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 
+import { DAY_MS } from '../../../src/domain/time/duration';
 import type { CallContext } from './callable';
 import { getCollection, getDatabase } from './database';
-import { DAY_MS } from '../../../src/domain/time/duration';
 
 const RECORD_LIFETIME_MS = 7 * DAY_MS;
 

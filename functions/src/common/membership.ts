@@ -1,9 +1,9 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { CallContext } from './callable';
-import { getMemberships, getUsers } from './database';
 import { getMembershipId, MAX_BABIES_PER_ACCOUNT, type Membership } from '../../../src/domain/baby/baby';
 import { AppError } from '../../../src/domain/errors';
+import type { CallContext } from './callable';
+import { getMemberships, getUsers } from './database';
 
 export const getMembershipReference = (babyId: string, userId: string) =>
   getMemberships().doc(getMembershipId(babyId, userId));

@@ -1,9 +1,9 @@
 import type { Provider, ProviderOptions } from '@parse/node-apn';
 
-import type { PushSender } from './pushSender';
 import appConfig from '../../../app.json';
 import { PUSH_LIFETIME_MS } from '../../../src/domain/push/sleepTransition';
 import { SECOND_MS } from '../../../src/domain/time/duration';
+import type { PushSender } from './pushSender';
 
 const UNREGISTERED_STATUS = 410;
 

@@ -1,10 +1,10 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-import type { PushSenders } from './pushSender';
 import { getDevicesPath, type PushDevice } from '../../../src/domain/push/device';
 import type { NotificationContent } from '../../../src/domain/reminders/notification';
 import { getCollection, getDatabase } from '../common/database';
+import type { PushSenders } from './pushSender';
 
 const MAX_DEVICES_PER_USER = 10;
 

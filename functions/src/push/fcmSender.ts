@@ -1,8 +1,8 @@
 import type { App } from 'firebase-admin/app';
 import { FirebaseMessagingError, getMessaging } from 'firebase-admin/messaging';
 
-import type { PushSender } from './pushSender';
 import { PUSH_LIFETIME_MS } from '../../../src/domain/push/sleepTransition';
+import type { PushSender } from './pushSender';
 
 /**
  * Sends data messages with the keys that expo-notifications displays. A message with a `notification` block

@@ -1,9 +1,9 @@
 import { defineBoolean, defineSecret, defineString } from 'firebase-functions/params';
 
+import { getAdminApp } from '../common/database';
 import { createApnsSender } from './apnsSender';
 import { createFcmSender } from './fcmSender';
 import { defineSleepTrigger } from './sleepTrigger';
-import { getAdminApp } from '../common/database';
 
 const apnsPrivateKey = defineSecret('APNS_PRIVATE_KEY');
 const apnsKeyId = defineString('APNS_KEY_ID');

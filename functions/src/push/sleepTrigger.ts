@@ -1,9 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { onDocumentWritten, type DocumentOptions } from 'firebase-functions/firestore';
 
-import { sendToUser } from './devices';
-import type { PushSenders } from './pushSender';
-import { createSleepMessage } from './sleepMessage';
 import type { SleepEvent } from '../../../src/domain/events/event';
 import { selectLatestRevision } from '../../../src/domain/events/revision';
 import {
@@ -22,6 +19,9 @@ import {
   getRevisions,
   getUsers,
 } from '../common/database';
+import { sendToUser } from './devices';
+import type { PushSenders } from './pushSender';
+import { createSleepMessage } from './sleepMessage';
 
 const RECORD_LIFETIME_MS = DAY_MS;
 

@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { countWords } from '../../domain/articles/readingTime';
 import { ARTICLE_ASSETS } from './articleAssets';
 import { ARTICLES } from './catalog';
-import { countWords } from '../../domain/articles/readingTime';
 
 const REQUIRED_TEXT = [
   {

@@ -1,6 +1,6 @@
+import { createBaby, TODAY } from '../../../tests/support/fixtures';
 import { getAge } from './age';
 import { getAgeRule, getScheduleRule } from './ageRule';
-import { createBaby, TODAY } from '../../../tests/support/fixtures';
 
 it.each([
   ['2026-08-22', null, { weeks: 20, months: 4, isAdjusted: false }],

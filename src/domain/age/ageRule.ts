@@ -1,7 +1,7 @@
-import { getAge } from './age';
 import ageRules from '../../data/ageRules.json';
 import type { ScheduleSettings } from '../baby/baby';
 import type { CalendarDate } from '../time/calendar';
+import { getAge } from './age';
 
 /** From this age the baby gets a full day plan in place of next-nap advice. */
 export const FULL_SCHEDULE_MIN_WEEKS = 13;

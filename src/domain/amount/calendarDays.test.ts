@@ -1,5 +1,5 @@
-import { getCalendarDays, listDatesUntil } from './calendarDays';
 import { createPlanInput } from '../../../tests/support/fixtures';
+import { getCalendarDays, listDatesUntil } from './calendarDays';
 
 const getDay = (date, options) => getCalendarDays(createPlanInput({ now: '12:00', ...options }), [date])[0];
 const NIGHTS = [

@@ -1,12 +1,12 @@
-import { measureSleep, type SleepAmount } from './sleepAmount';
-import { getSleepTotals } from './sleepTotals';
-import { sliceSleeps } from './sliceSleeps';
 import { getScheduleRule } from '../age/ageRule';
 import type { PlanInput } from '../schedule/planContext';
 import { getScheduleDay } from '../schedule/scheduleDay';
 import { addDays, type CalendarDate } from '../time/calendar';
 import type { Interval } from '../time/duration';
 import { getCalendarDayInterval } from '../time/zonedTime';
+import { measureSleep, type SleepAmount } from './sleepAmount';
+import { getSleepTotals } from './sleepTotals';
+import { sliceSleeps } from './sliceSleeps';
 
 /**
  * The sleep of one date, split at midnight. `status` is `incomplete` unless the day is fully logged,

@@ -1,7 +1,7 @@
-import { getNextStep } from './nextStep';
-import { getSleepAmount } from './sleepAmount';
 import { createPlanInput, parseTime } from '../../../tests/support/fixtures';
 import { buildSchedule } from '../schedule/schedule';
+import { getNextStep } from './nextStep';
+import { getSleepAmount } from './sleepAmount';
 
 function getStep(options, amountFields = {}) {
   const input = createPlanInput({ ageWeeks: 70, ...options });

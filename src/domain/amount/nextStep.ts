@@ -1,8 +1,8 @@
-import type { LogGap } from './logGaps';
-import type { SleepAmount } from './sleepAmount';
 import { isNewbornRule } from '../age/ageRule';
 import type { Schedule } from '../schedule/schedule';
 import { addMinutes, getMinutesBetween } from '../time/duration';
+import type { LogGap } from './logGaps';
+import type { SleepAmount } from './sleepAmount';
 
 const NAP_WIND_DOWN_MINUTES = 15;
 const EARLIER_BEDTIME_MINUTES = 20;

@@ -1,10 +1,10 @@
-import { getSleepTotals } from './sleepTotals';
 import type { ScheduleSettings } from '../baby/baby';
 import type { ClassifiedSleep } from '../events/sleep';
 import { isBedtimeBlock } from '../schedule/planContext';
 import { getScheduleDay } from '../schedule/scheduleDay';
 import { addDays, type CalendarDate } from '../time/calendar';
 import type { Interval } from '../time/duration';
+import { getSleepTotals } from './sleepTotals';
 
 export interface Night extends Interval {
   sleepMinutes: number;

@@ -1,6 +1,6 @@
+import { createPlanInput, formatTime } from '../../../tests/support/fixtures';
 import { suggestGapSleep } from './logGaps';
 import { getSleepAmount } from './sleepAmount';
-import { createPlanInput, formatTime } from '../../../tests/support/fixtures';
 
 const getAmount = (options) => getSleepAmount(createPlanInput({ ageWeeks: 110, ...options }));
 const YESTERDAY_NAP = ['yesterday 12:30', 'yesterday 13:30'];

@@ -1,9 +1,9 @@
-import { findLogGaps, type LogGap } from './logGaps';
-import { getSleepTotals, type SleepTotals } from './sleepTotals';
-import { sliceSleeps } from './sliceSleeps';
 import type { AgeRule } from '../age/ageRule';
 import { createPlanContext, type PlanInput } from '../schedule/planContext';
 import { DAY_MS, type Interval } from '../time/duration';
+import { findLogGaps, type LogGap } from './logGaps';
+import { getSleepTotals, type SleepTotals } from './sleepTotals';
+import { sliceSleeps } from './sliceSleeps';
 
 /** The AASM gives no figure under 4 months. */
 const AASM_MIN_WEEKS = 17;

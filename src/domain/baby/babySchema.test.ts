@@ -1,5 +1,5 @@
-import { createBabyEditSchema, createBabyInputSchema } from './babySchema';
 import { createBaby, parseTime } from '../../../tests/support/fixtures';
+import { createBabyEditSchema, createBabyInputSchema } from './babySchema';
 
 const now = parseTime('2027-01-09T12:00');
 

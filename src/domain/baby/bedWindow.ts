@@ -1,5 +1,5 @@
-import { DEFAULT_DAY_SETTINGS, type DaySettings } from './baby';
 import { parseClockTime, toClockTime, wrapMinuteOfDay, type ClockTime } from '../time/calendar';
+import { DEFAULT_DAY_SETTINGS, type DaySettings } from './baby';
 
 const MAX_TOLERATED_SHIFT_MINUTES = 60;
 const ROUNDING_MINUTES = 15;

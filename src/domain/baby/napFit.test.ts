@@ -1,5 +1,5 @@
-import { countDroppedNaps } from './napFit';
 import { createBaby, TODAY } from '../../../tests/support/fixtures';
+import { countDroppedNaps } from './napFit';
 
 // At 20 weeks, nap 3 ends at 14:45 and nap 4 at 17:40, and 100 minutes awake must follow the last nap.
 it.each([

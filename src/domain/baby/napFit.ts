@@ -1,9 +1,9 @@
-import type { ScheduleSettings } from './baby';
 import { getScheduleRule, isNewbornRule } from '../age/ageRule';
 import { projectDay } from '../schedule/projection';
 import { getScheduleDay } from '../schedule/scheduleDay';
 import { createAgeBasedModel } from '../schedule/sleepModel';
 import type { CalendarDate } from '../time/calendar';
+import type { ScheduleSettings } from './baby';
 
 /** Returns how many of the age's naps do not fit between the wake time and the bed window. A newborn has no plan. */
 export function countDroppedNaps(settings: ScheduleSettings, date: CalendarDate): number {

@@ -1,8 +1,8 @@
-import type { SleepContent, SleepKind } from './event';
-import type { ClassifiedSleep } from './sleep';
 import type { ScheduleSettings } from '../baby/baby';
 import { getScheduleDayAfterWake, getScheduleDayAt, type ScheduleDay } from '../schedule/scheduleDay';
 import { addMinutes, getMinutesBetween } from '../time/duration';
+import type { SleepContent, SleepKind } from './event';
+import type { ClassifiedSleep } from './sleep';
 
 const NIGHT_RESUME_MINUTES = 30;
 const MAX_EVENING_NAP_MINUTES = 60;

@@ -1,5 +1,5 @@
-import { combineSleeps, mergeSleepContents } from './combineSleeps';
 import { createSleep, formatTime } from '../../../tests/support/fixtures';
+import { combineSleeps, mergeSleepContents } from './combineSleeps';
 
 function parseSleep(span) {
   const [start, end] = span.split('-');

@@ -1,9 +1,9 @@
 import { difference } from 'es-toolkit/array';
 
+import { getMinutesBetween, getOverlapMinutes } from '../time/duration';
 import type { SleepContent, SleepEvent } from './event';
 import { MAX_MERGED_NOTE_LENGTH } from './eventSchema';
 import { pickSleepContent, type CombinedSleep } from './sleep';
-import { getMinutesBetween, getOverlapMinutes } from '../time/duration';
 
 /** An open sleep duplicates another only when their starts are at most this far apart. */
 const DUPLICATE_START_MINUTES = 30;

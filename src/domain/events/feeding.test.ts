@@ -1,6 +1,6 @@
-import { clearUnusedQuantities, suggestFeeding } from './feeding';
 import { createFeeding } from '../../../tests/support/careEvents';
 import { parseTime } from '../../../tests/support/fixtures';
+import { clearUnusedQuantities, suggestFeeding } from './feeding';
 
 const NOW = parseTime('12:00');
 

@@ -1,7 +1,7 @@
+import { createBaby, createSleep, parseTime } from '../../../tests/support/fixtures';
 import { classifySleeps } from './classifySleeps';
 import { combineSleeps } from './combineSleeps';
 import { findWakingIssue, splitNight, suggestNightWaking } from './nightWaking';
-import { createBaby, createSleep, parseTime } from '../../../tests/support/fixtures';
 
 const NOW = parseTime('08:00');
 

@@ -1,8 +1,8 @@
+import { addMinutes, floorToMinute, getMinutesBetween, type Interval } from '../time/duration';
 import type { SleepContent } from './event';
 import type { EventChange } from './revision';
 import { pickSleepContent, type CombinedSleep } from './sleep';
 import { getSleepChanges } from './sleepChanges';
-import { addMinutes, floorToMinute, getMinutesBetween, type Interval } from '../time/duration';
 
 const SUGGESTED_WAKING_MINUTES = 15;
 

@@ -1,6 +1,6 @@
-import { resolvePickedEnd, resolvePickedTime, resolveRepeatedStart } from './pickedTime';
 import { parseTime } from '../../../tests/support/fixtures';
 import { parseClockTime } from '../time/calendar';
+import { resolvePickedEnd, resolvePickedTime, resolveRepeatedStart } from './pickedTime';
 
 const CHICAGO = 'America/Chicago';
 

@@ -1,7 +1,7 @@
-import { MAX_FUTURE_MINUTES } from './eventSchema';
 import { addDays } from '../time/calendar';
 import { addMinutes, HOUR_MS } from '../time/duration';
 import { getCalendarDate, getInstant, getInstantCandidates, getMinuteOfDay } from '../time/zonedTime';
+import { MAX_FUTURE_MINUTES } from './eventSchema';
 
 const MAX_INFERRED_SLEEP_MS = 18 * HOUR_MS;
 

@@ -1,5 +1,5 @@
-import { createRevision, invertChange, selectLatestRevision } from './revision';
 import { createEvent, parseTime } from '../../../tests/support/fixtures';
+import { createRevision, invertChange, selectLatestRevision } from './revision';
 
 const diaper = createEvent({ type: 'diaper', time: parseTime('10:00'), kind: 'wet', note: 'rash' });
 const context = { babyId: 'baby', userId: 'member', now: parseTime('12:00'), createId: () => 'new-id' };

@@ -1,5 +1,5 @@
-import { getSleepChanges, rebaseSleepEdit } from './sleepChanges';
 import { createSleep, parseTime } from '../../../tests/support/fixtures';
+import { getSleepChanges, rebaseSleepEdit } from './sleepChanges';
 
 it('updates the smallest id and deletes the other source events', () => {
   const events = ['c', 'a', 'b'].map((id) => createSleep('10:00', '11:00', { id }));

@@ -1,5 +1,5 @@
-import { findSleepConflict, mergeOverlappingSleeps } from './sleepConflict';
 import { createPlanInput, createSleep, parseTime } from '../../../tests/support/fixtures';
+import { findSleepConflict, mergeOverlappingSleeps } from './sleepConflict';
 
 it.each([
   ['a second open sleep', ['13:00', null], ['13:30', null], 'alreadyRunning'],

@@ -1,10 +1,10 @@
-import { findStageChange, reconcileAcknowledgedStage } from './stage';
 import { createBaby, formatTime, parseTime } from '../../../tests/support/fixtures';
 import { listDatesUntil } from '../amount/calendarDays';
 import { classifySleeps } from '../events/classifySleeps';
 import { createSleepContent } from '../events/event';
 import { buildSchedule } from '../schedule/schedule';
 import { addDays } from '../time/calendar';
+import { findStageChange, reconcileAcknowledgedStage } from './stage';
 
 const BIRTH_DATE = '2026-08-23';
 const DATES = listDatesUntil('2030-08-23', 1462);

@@ -1,5 +1,5 @@
-import { getNapCountOptions, suggestNapCount } from './napCount';
 import { createBaby, createPlanInput, repeatRoutine, TODAY } from '../../../tests/support/fixtures';
+import { getNapCountOptions, suggestNapCount } from './napCount';
 
 const ONE_NAP = '12:00-14:00';
 const TWO_NAPS = '10:00-11:00 14:30-15:30';

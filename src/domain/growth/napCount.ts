@@ -1,4 +1,3 @@
-import { getStage } from './stage';
 import { getAge } from '../age/age';
 import { findNeighbourRule, getScheduleRule, isNewbornRule, type AgeRule } from '../age/ageRule';
 import { getCalendarDays, listDatesUntil } from '../amount/calendarDays';
@@ -8,6 +7,7 @@ import type { PlanInput } from '../schedule/planContext';
 import { getSleepBlocks, MIN_COUNTED_NAP_MINUTES } from '../schedule/sleepBlocks';
 import { addDays, type CalendarDate } from '../time/calendar';
 import { getMinutesBetween, type Interval } from '../time/duration';
+import { getStage } from './stage';
 
 const REVIEWED_DAY_COUNT = 7;
 const MIN_PATTERN_DAY_COUNT = 5;

@@ -1,5 +1,5 @@
-import { findStageChange, findUpcomingNapDrop } from './stage';
 import { createBaby, TODAY } from '../../../tests/support/fixtures';
+import { findStageChange, findUpcomingNapDrop } from './stage';
 
 it.each([
   [8, 4, 'newStage'],

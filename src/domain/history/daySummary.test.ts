@@ -1,7 +1,7 @@
-import { summarizeDay } from './daySummary';
-import { buildHistoryItems } from './historyItems';
 import { createDiaper, createFeeding } from '../../../tests/support/careEvents';
 import { createPlanInput } from '../../../tests/support/fixtures';
+import { summarizeDay } from './daySummary';
+import { buildHistoryItems } from './historyItems';
 
 /** Returns the summary of each listed day, newest first. */
 function summarizeDays({ sleeps = [], events = [], now = '13:40', unit = 'ml' }) {

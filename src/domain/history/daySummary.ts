@@ -1,10 +1,10 @@
 import { sumBy } from 'es-toolkit/math';
 
-import type { HistoryDay } from './historyItems';
 import { getSleepTotals, type SleepTotals } from '../amount/sleepTotals';
 import { isBreastKind } from '../events/feeding';
 import { convertFromMl, type VolumeUnit } from '../events/volume';
 import { getSleepBlocks } from '../schedule/sleepBlocks';
+import type { HistoryDay } from './historyItems';
 
 export interface DaySummary extends SleepTotals {
   napCount: number;

@@ -1,4 +1,3 @@
-import { buildHistoryItems, type HistoryItem } from './historyItems';
 import type { ScheduleSettings } from '../baby/baby';
 import { classifySleeps } from '../events/classifySleeps';
 import { combineSleeps } from '../events/combineSleeps';
@@ -14,6 +13,7 @@ import type { Sleep } from '../events/sleep';
 import { addDays } from '../time/calendar';
 import { DAY_MS, type Interval } from '../time/duration';
 import { getCalendarDate, getInstant } from '../time/zonedTime';
+import { buildHistoryItems, type HistoryItem } from './historyItems';
 
 export const PAGE_DAYS = 14;
 

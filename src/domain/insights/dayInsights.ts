@@ -1,4 +1,3 @@
-import { findWakeWindows } from './wakeWindows';
 import { getCalendarDays, type CalendarDay } from '../amount/calendarDays';
 import { getNightBefore } from '../amount/night';
 import { sliceSleeps } from '../amount/sliceSleeps';
@@ -10,6 +9,7 @@ import type { PlanInput } from '../schedule/planContext';
 import type { CalendarDate } from '../time/calendar';
 import { DAY_MINUTES, DAY_MS, getMinutesBetween, type Interval } from '../time/duration';
 import { getMinuteOfDay } from '../time/zonedTime';
+import { findWakeWindows } from './wakeWindows';
 
 export interface InsightsInput extends PlanInput {
   sleeps: readonly Sleep[];

@@ -1,7 +1,7 @@
-import { listDayInsights } from './dayInsights';
-import { buildInsights } from './insights';
 import { createDiaper, createFeeding } from '../../../tests/support/careEvents';
 import { createPlanInput, TODAY } from '../../../tests/support/fixtures';
+import { listDayInsights } from './dayInsights';
+import { buildInsights } from './insights';
 
 const YESTERDAY = '2027-01-08';
 

@@ -1,8 +1,8 @@
-import { listDayInsights, type DayInsights, type InsightsInput } from './dayInsights';
 import type { AgeRule } from '../age/ageRule';
 import { listDatesUntil } from '../amount/calendarDays';
 import { addDays } from '../time/calendar';
 import { getCalendarDate } from '../time/zonedTime';
+import { listDayInsights, type DayInsights, type InsightsInput } from './dayInsights';
 
 export const WEEK_DAY_COUNT = 7;
 export const MONTH_DAY_COUNT = 30;

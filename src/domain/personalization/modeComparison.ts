@@ -1,11 +1,11 @@
 import { median } from 'es-toolkit/math';
 
-import { readRecentLog, type WakeSample } from './wakeSamples';
 import type { ScheduleMode } from '../baby/baby';
 import { createPlanContext, type PlanInput } from '../schedule/planContext';
 import { buildSchedule } from '../schedule/schedule';
 import { getScheduleDayAt } from '../schedule/scheduleDay';
 import { getMinutesBetween } from '../time/duration';
+import { readRecentLog, type WakeSample } from './wakeSamples';
 
 const REPLAY_DAYS = 7;
 export const MIN_LOGGED_DAYS = 5;

@@ -1,7 +1,5 @@
 import { memoize } from 'es-toolkit/function';
 
-import { readRecentLog } from './wakeSamples';
-import { getWeightedQuantile, sumWeights, type WeightedValue } from './weightedQuantile';
 import { getAge } from '../age/age';
 import type { AgeRule } from '../age/ageRule';
 import type { SleepKind } from '../events/event';
@@ -12,6 +10,8 @@ import { createAgeBasedModel, type SleepModel, type Wake } from '../schedule/sle
 import { wrapMinuteOfDay } from '../time/calendar';
 import { DAY_MINUTES, DAY_MS, getMinutesBetween } from '../time/duration';
 import { getCalendarDate, getMinuteOfDay } from '../time/zonedTime';
+import { readRecentLog } from './wakeSamples';
+import { getWeightedQuantile, sumWeights, type WeightedValue } from './weightedQuantile';
 
 const HISTORY_DAYS = 28;
 const HALF_LIFE_DAYS = 7;

@@ -1,5 +1,5 @@
-import { suggestDaySettings } from './usualTimes';
 import { createPlanInput, repeatRoutine } from '../../../tests/support/fixtures';
+import { suggestDaySettings } from './usualTimes';
 
 const suggestAfter = (routine, dayCount = 8, options = {}) =>
   suggestDaySettings(createPlanInput({ sleeps: repeatRoutine(routine, dayCount), now: '12:00', ...options }));

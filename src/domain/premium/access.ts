@@ -1,5 +1,5 @@
-import { getPremiumExpiry, type Entitlement } from './entitlement';
 import type { Baby } from '../baby/baby';
+import { getPremiumExpiry, type Entitlement } from './entitlement';
 
 /** Everything that is not listed here is free. */
 export type PremiumFeature =

@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit/array';
 
-import type { Plan, Store } from './plans';
 import { DAY_MS } from '../time/duration';
+import type { Plan, Store } from './plans';
 
 export const TRIAL_DAYS = 30;
 

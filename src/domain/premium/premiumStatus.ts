@@ -1,6 +1,6 @@
+import { DAY_MS } from '../time/duration';
 import { hasFeature, type AccessInput } from './access';
 import { getPremiumExpiry, TRIAL_DAYS, type Entitlement } from './entitlement';
-import { DAY_MS } from '../time/duration';
 
 /** What the app tells the user about their Premium. */
 export type PremiumStatus =

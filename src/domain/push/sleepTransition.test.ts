@@ -1,5 +1,5 @@
-import { isRecentEdit } from './sleepTransition';
 import { createSleep, parseTime } from '../../../tests/support/fixtures';
+import { isRecentEdit } from './sleepTransition';
 
 const now = parseTime('10:01');
 const sleep = createSleep('10:00', null);

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { planReminders } from './reminders';
 import { createPlanInput, formatTime, parseTime, TODAY } from '../../../tests/support/fixtures';
 import { buildAdvice } from '../schedule/advice';
 import { buildSchedule } from '../schedule/schedule';
 import { addDays, toClockTime } from '../time/calendar';
+import { planReminders } from './reminders';
 
 const LAST_NIGHT = ['yesterday 19:50', '07:00'];
 

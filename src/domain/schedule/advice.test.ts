@@ -1,5 +1,5 @@
-import { buildAdvice } from './advice';
 import { createPlanInput, formatTime } from '../../../tests/support/fixtures';
+import { buildAdvice } from './advice';
 
 const getAdvice = (options) => buildAdvice(createPlanInput({ ageWeeks: 6, ...options }));
 const formatRange = ({ range }) => `${formatTime(range.start)}–${formatTime(range.end)}`;

@@ -1,10 +1,10 @@
-import { createProjectionContext } from './dayPlan';
-import { createPlanContext, type PlanContext, type PlanInput, type SleepState } from './planContext';
-import type { ScheduleDay } from './scheduleDay';
 import { getAge, type Age } from '../age/age';
 import { isNewbornRule, type AgeRule } from '../age/ageRule';
 import { findRunningSleep } from '../events/sleep';
 import { addMinutes, getMinutesBetween, type Interval } from '../time/duration';
+import { createProjectionContext } from './dayPlan';
+import { createPlanContext, type PlanContext, type PlanInput, type SleepState } from './planContext';
+import type { ScheduleDay } from './scheduleDay';
 
 const FEEDING_GUIDANCE_MAX_WEEKS = 4;
 const FEEDING_GUIDANCE_SLEEP_MINUTES = 4 * 60;

@@ -1,9 +1,9 @@
+import { addMinutes, getMinutesBetween, type Interval } from '../time/duration';
 import type { DayPlan, PastNap } from './plan';
 import { isBedtimeBlock, isMorningBlock, type PlanContext } from './planContext';
 import { getWakeAfterNap, projectDay, type ProjectionContext } from './projection';
 import { isUnloggedSleepLikely, MIN_COUNTED_NAP_MINUTES, type SleepBlock } from './sleepBlocks';
 import type { Wake } from './sleepModel';
-import { addMinutes, getMinutesBetween, type Interval } from '../time/duration';
 
 type DayContext = PlanContext & ProjectionContext;
 

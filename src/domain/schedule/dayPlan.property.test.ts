@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { buildDayPlan } from './dayPlan';
 import { createBaby, parseTime } from '../../../tests/support/fixtures';
 import { classifySleeps } from '../events/classifySleeps';
 import { createSleepContent } from '../events/event';
 import { addDays, toClockTime } from '../time/calendar';
 import { addMinutes } from '../time/duration';
+import { buildDayPlan } from './dayPlan';
 
 const createInteger = (min, max) => fc.integer({ min, max });
 const clockTime = createInteger(0, 1439).map(toClockTime);

@@ -1,5 +1,5 @@
-import { buildDayPlan } from './dayPlan';
 import { createPlanInput, formatTime } from '../../../tests/support/fixtures';
+import { buildDayPlan } from './dayPlan';
 
 const LAST_NIGHT = ['yesterday 20:00', '07:00'];
 

@@ -1,3 +1,7 @@
+import { getScheduleRule } from '../age/ageRule';
+import { createPersonalizedModel } from '../personalization/personalizedModel';
+import { addDays, type CalendarDate } from '../time/calendar';
+import { getMinutesBetween } from '../time/duration';
 import { readDayLog } from './dayLog';
 import type { DayPlan, Projection } from './plan';
 import { createPlanContext, type PlanContext, type PlanInput } from './planContext';
@@ -5,10 +9,6 @@ import { getBedtimeIfSkipped, planExtraNap, projectDay, type ProjectionContext }
 import { getScheduleDay, type ScheduleDay } from './scheduleDay';
 import { isUnloggedSleepLikely } from './sleepBlocks';
 import { createAgeBasedModel } from './sleepModel';
-import { getScheduleRule } from '../age/ageRule';
-import { createPersonalizedModel } from '../personalization/personalizedModel';
-import { addDays, type CalendarDate } from '../time/calendar';
-import { getMinutesBetween } from '../time/duration';
 
 const LONG_OVERDUE_MINUTES = 60;
 const NEXT_DAY_PREVIEW_MINUTES = 120;

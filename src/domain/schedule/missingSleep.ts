@@ -1,8 +1,8 @@
+import { addDays } from '../time/calendar';
+import { addMinutes, floorToMinute, type Interval } from '../time/duration';
 import type { PlanInput } from './planContext';
 import type { Schedule } from './schedule';
 import { getScheduleDay } from './scheduleDay';
-import { addDays } from '../time/calendar';
-import { addMinutes, floorToMinute, type Interval } from '../time/duration';
 
 const DEFAULT_SLEEP_MINUTES = 45;
 const NIGHT_WAKING_MINUTES = 20;

@@ -1,7 +1,7 @@
-import type { SleepState } from './planContext';
-import type { ScheduleDay } from './scheduleDay';
 import type { AgeRule } from '../age/ageRule';
 import type { Interval } from '../time/duration';
+import type { SleepState } from './planContext';
+import type { ScheduleDay } from './scheduleDay';
 
 export type ReasonType =
   'baseline' | 'shortNap' | 'longNap' | 'napDropped' | 'bedWindowClamp' | 'extraNap' | 'personalized';

@@ -1,9 +1,9 @@
-import { getScheduleDayAfterWake, getScheduleDayAt, type ScheduleDay } from './scheduleDay';
-import { getSleepBlocks, isUnloggedSleepLikely, type SleepBlock } from './sleepBlocks';
 import { getScheduleRule, type AgeRule } from '../age/ageRule';
 import type { ScheduleSettings } from '../baby/baby';
 import type { ClassifiedSleep } from '../events/sleep';
 import { DAY_MS, floorToMinute, getMinutesBetween } from '../time/duration';
+import { getScheduleDayAfterWake, getScheduleDayAt, type ScheduleDay } from './scheduleDay';
+import { getSleepBlocks, isUnloggedSleepLikely, type SleepBlock } from './sleepBlocks';
 
 export const CONSIDER_WAKING_MINUTES = 120;
 

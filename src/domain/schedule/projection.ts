@@ -1,8 +1,8 @@
+import type { AgeRule } from '../age/ageRule';
+import { addMinutes, getMinutesBetween } from '../time/duration';
 import type { PlannedBedtime, PlannedNap, Projection, ReasonType } from './plan';
 import type { ScheduleDay } from './scheduleDay';
 import type { SleepModel, Wake } from './sleepModel';
-import type { AgeRule } from '../age/ageRule';
-import { addMinutes, getMinutesBetween } from '../time/duration';
 
 const MAX_RESERVED_EVENING_MINUTES = 180;
 const EXTRA_NAP_MINUTES = 30;

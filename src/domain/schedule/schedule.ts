@@ -1,8 +1,8 @@
+import { isNewbornRule } from '../age/ageRule';
 import { buildAdvice, type Advice } from './advice';
 import { buildDayPlan } from './dayPlan';
 import type { DayPlan } from './plan';
 import { createPlanContext, type PlanInput } from './planContext';
-import { isNewbornRule } from '../age/ageRule';
 
 export type Schedule = DayPlan | Advice;
 

@@ -1,5 +1,5 @@
-import type { Reason, ReasonType } from './plan';
 import type { AgeRule } from '../age/ageRule';
+import type { Reason, ReasonType } from './plan';
 
 export const SHORT_NAP_MINUTES = 40;
 export const LONG_NAP_MINUTES = 120;

@@ -1,6 +1,6 @@
+import { parseTime } from '../../../tests/support/fixtures';
 import { parseDateTime } from './dateTimeText';
 import { parseMinutes, parseVolumeMl } from './quantityText';
-import { parseTime } from '../../../tests/support/fixtures';
 
 describe('parseDateTime', () => {
   it.each([

@@ -1,10 +1,10 @@
-import { CHUNK_SIZE, visitInChunks, yieldToEventLoop } from './chunks';
 import type { ScheduleSettings } from '../baby/baby';
 import { classifySleeps } from '../events/classifySleeps';
 import { combineSleeps } from '../events/combineSleeps';
 import { compareEvents, type BabyEvent } from '../events/event';
 import { selectLatestRevision } from '../events/revision';
 import type { Sleep } from '../events/sleep';
+import { CHUNK_SIZE, visitInChunks, yieldToEventLoop } from './chunks';
 
 /** The nap-or-night rule looks back at most to the previous night. */
 const CONTEXT_SLEEP_COUNT = 30;

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import { createBaby, createEvent, createSleep, OWNER, parseTime } from '../../../tests/support/fixtures';
+import { parseContents, parseCsv, readFixture } from '../../../tests/support/importFiles';
 import { createExportCsv, getExportFileName } from './exportCsv';
 import { escapeFormulas } from './formulaEscape';
 import { planImport } from './planImport';
-import { createBaby, createEvent, createSleep, OWNER, parseTime } from '../../../tests/support/fixtures';
-import { parseContents, parseCsv, readFixture } from '../../../tests/support/importFiles';
 
 const NOW = parseTime('12:48');
 const baby = createBaby({ timeZone: 'Europe/Berlin' });

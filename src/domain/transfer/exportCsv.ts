@@ -1,15 +1,15 @@
 import { deburr, kebabCase } from 'es-toolkit/string';
 import Papa from 'papaparse';
 
-import { visitInChunks } from './chunks';
-import { getEventKey } from './eventKeys';
-import { getClassifiedSleeps } from './eventLog';
-import { escapeFormulas } from './formulaEscape';
 import type { Baby } from '../baby/baby';
 import { getEventTime, type BabyEvent, type SleepKind } from '../events/event';
 import { toClockTime } from '../time/calendar';
 import { getMinutesBetween, MINUTE_MS } from '../time/duration';
 import { getCalendarDate, getOffsetMs } from '../time/zonedTime';
+import { visitInChunks } from './chunks';
+import { getEventKey } from './eventKeys';
+import { getClassifiedSleeps } from './eventLog';
+import { escapeFormulas } from './formulaEscape';
 
 /** Excel reads a CSV file as UTF-8 only when it starts with this mark. */
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -1,12 +1,12 @@
-import { visitInChunks } from './chunks';
-import { createImportedId, getFingerprint, isValidKey } from './eventKeys';
-import { getClassifiedSleeps } from './eventLog';
-import type { ParsedEvent } from './parseTables';
 import type { Baby } from '../baby/baby';
 import { getEventTime, type BabyEvent, type EventContent } from '../events/event';
 import { MAX_SLEEP_HOURS } from '../events/eventSchema';
 import { pickSleepContent } from '../events/sleep';
 import { HOUR_MS } from '../time/duration';
+import { visitInChunks } from './chunks';
+import { createImportedId, getFingerprint, isValidKey } from './eventKeys';
+import { getClassifiedSleeps } from './eventLog';
+import type { ParsedEvent } from './parseTables';
 
 export interface ImportContext {
   baby: Baby;

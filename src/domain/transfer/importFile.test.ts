@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
-import { readImportFile, readImportFiles } from './importFile';
 import { createImportFile, parseContents, parseCsv, readFixture } from '../../../tests/support/importFiles';
+import { readImportFile, readImportFiles } from './importFile';
 
 const toRows = (text) => Papa.parse(text.trim(), { delimiter: ',' }).data;
 

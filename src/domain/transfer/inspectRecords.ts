@@ -1,3 +1,5 @@
+import { MAX_AMOUNT_ML } from '../events/eventSchema';
+import { convertToMl } from '../events/volume';
 import { visitInChunks } from './chunks';
 import type { CsvRecord } from './csvRecords';
 import { DATE_ORDERS, detectDateOrder, parseDateTime, type DateOrder } from './dateTimeText';
@@ -5,8 +7,6 @@ import type { Header } from './formats/findHeader';
 import type { Child } from './formats/layout';
 import { parseDecimal } from './quantityText';
 import { RowText } from './rowReader';
-import { MAX_AMOUNT_ML } from '../events/eventSchema';
-import { convertToMl } from '../events/volume';
 
 /** The share of a file's decisive dates that must agree, so that one mistyped date causes no question. */
 const MIN_ORDER_AGREEMENT = 0.9;

@@ -1,9 +1,9 @@
-import { visitInChunks } from './chunks';
-import { createImportedId, getEventKey, getFingerprint } from './eventKeys';
-import { getLiveEvents } from './eventLog';
 import type { Baby } from '../baby/baby';
 import type { BabyEvent, EventContent } from '../events/event';
 import { DAY_MS, getMinutesBetween } from '../time/duration';
+import { visitInChunks } from './chunks';
+import { createImportedId, getEventKey, getFingerprint } from './eventKeys';
+import { getLiveEvents } from './eventLog';
 
 /** Answers what an import needs to know about the baby's log. */
 export interface LogIndex {

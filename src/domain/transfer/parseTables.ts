@@ -1,11 +1,11 @@
+import type { EventContent } from '../events/event';
+import { createEventContentSchema, MAX_MERGED_NOTE_LENGTH, MAX_NOTE_LENGTH } from '../events/eventSchema';
 import { visitInChunks } from './chunks';
 import type { CsvRecord } from './csvRecords';
 import type { ImportTable } from './importFile';
 import { getTableOptions, type ImportAnswers, type TableOptions } from './questions';
 import { RowReader, type ReadOptions } from './rowReader';
 import { RowError, VALIDATION_REASONS, type RowLocation, type SkippedRow } from './skippedRow';
-import type { EventContent } from '../events/event';
-import { createEventContentSchema, MAX_MERGED_NOTE_LENGTH, MAX_NOTE_LENGTH } from '../events/eventSchema';
 
 export interface ParsedEvent extends RowLocation {
   content: EventContent;

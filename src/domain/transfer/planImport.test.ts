@@ -1,4 +1,3 @@
-import { planImport } from './planImport';
 import { createBaby, createEvent, createSleep, MEMBER, parseTime } from '../../../tests/support/fixtures';
 import {
   createHuckleberryCsv,
@@ -8,6 +7,7 @@ import {
 } from '../../../tests/support/importFiles';
 import { classifySleeps } from '../events/classifySleeps';
 import { combineSleeps } from '../events/combineSleeps';
+import { planImport } from './planImport';
 
 const NOW = parseTime('12:48');
 const NAP = createHuckleberryCsv('Sleep,2027-01-09 10:00,2027-01-09 11:00');

@@ -1,13 +1,13 @@
 import { uniqBy } from 'es-toolkit/array';
 
+import { compareEvents, type BabyEvent } from '../events/event';
+import { DAY_MS, type Interval } from '../time/duration';
 import { visitInChunks, yieldToEventLoop } from './chunks';
 import { assignIds, createCandidates, type ImportContext } from './importCandidates';
 import { createLogIndex } from './logIndex';
 import { summarizeEvents, type LogSummary } from './logSummary';
 import type { ParsedEvent, ParsedImport } from './parseTables';
 import type { SkippedRow, SkipReason } from './skippedRow';
-import { compareEvents, type BabyEvent } from '../events/event';
-import { DAY_MS, type Interval } from '../time/duration';
 
 export const ALL_TIME: Interval = { start: 0, end: Number.MAX_SAFE_INTEGER };
 

@@ -1,7 +1,7 @@
-import { readImportFiles } from './importFile';
-import { findQuestion } from './questions';
 import { parseTime } from '../../../tests/support/fixtures';
 import { createImportFile, parseContents, parseCsv } from '../../../tests/support/importFiles';
+import { readImportFiles } from './importFile';
+import { findQuestion } from './questions';
 
 const createDiaperCsv = (dates, name = 'Mila') =>
   ['Baby,Time,Status,Note', ...dates.map((date) => `${name},${date} 8:00,Wet,`)].join('\n');

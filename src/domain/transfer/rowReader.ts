@@ -1,11 +1,11 @@
 import { minBy } from 'es-toolkit/array';
 
-import { parseDateTime, type DateOrder } from './dateTimeText';
-import { parseDecimal, parseMinutes, parseVolumeMl } from './quantityText';
-import { RowError } from './skippedRow';
 import type { VolumeUnit } from '../events/volume';
 import { getMinutesBetween, MINUTE_MS, type Interval } from '../time/duration';
 import { getInstantCandidates } from '../time/zonedTime';
+import { parseDateTime, type DateOrder } from './dateTimeText';
+import { parseDecimal, parseMinutes, parseVolumeMl } from './quantityText';
+import { RowError } from './skippedRow';
 
 /** Maps a normalized column name to its cell index. */
 export type ColumnIndexes = ReadonlyMap<string, number>;

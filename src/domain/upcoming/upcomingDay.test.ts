@@ -1,7 +1,7 @@
-import { getAverageWake } from './averageWake';
-import { estimateDay, listUpcomingDays } from './upcomingDay';
 import { createBaby, createPlanInput, formatTime, TODAY } from '../../../tests/support/fixtures';
 import { toClockTime } from '../time/calendar';
+import { getAverageWake } from './averageWake';
+import { estimateDay, listUpcomingDays } from './upcomingDay';
 
 function getWakeTime(options, lastDate = TODAY) {
   const { settings, sleeps } = createPlanInput({ now: '12:00', ...options });

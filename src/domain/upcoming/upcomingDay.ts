@@ -1,4 +1,3 @@
-import type { AverageWake } from './averageWake';
 import { getScheduleRule, isNewbornRule, type AgeRule } from '../age/ageRule';
 import { listDatesUntil } from '../amount/calendarDays';
 import type { ScheduleSettings } from '../baby/baby';
@@ -9,6 +8,7 @@ import type { PlanInput } from '../schedule/planContext';
 import { addDays, type CalendarDate } from '../time/calendar';
 import { addMinutes, type Interval } from '../time/duration';
 import { getInstant } from '../time/zonedTime';
+import type { AverageWake } from './averageWake';
 
 const UPCOMING_DAY_COUNT = 14;
 export const WIND_DOWN_MINUTES = 30;

@@ -1,5 +1,5 @@
-import { isProgressCurrent } from './windDown';
 import { parseTime } from '../../../tests/support/fixtures';
+import { isProgressCurrent } from './windDown';
 
 const progress = { checkedStepIds: ['dimLights'], updatedAt: parseTime('13:00'), lastSleepId: 'morning' };
 const morningNap = { id: 'morning', end: parseTime('09:30') };

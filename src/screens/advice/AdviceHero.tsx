@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { getAdviceContent } from './adviceContent';
-import { AdviceSheet } from './AdviceSheet';
 import type { Advice } from '../../domain/schedule/advice';
 import { HeroCard } from '../today/hero/HeroCard';
 import { useTextContext } from '../today/textContext';
+import { getAdviceContent } from './adviceContent';
+import { AdviceSheet } from './AdviceSheet';
 
 export function AdviceHero({ advice }: { advice: Advice }) {
   const context = useTextContext();

@@ -1,10 +1,10 @@
-import { getAdviceTopic } from './adviceTopic';
 import type { Advice } from '../../domain/schedule/advice';
 import { addMinutes, getMinutesBetween, type Interval } from '../../domain/time/duration';
 import { formatWakeWindow } from '../growth/useStageText';
 import { getElapsedContent } from '../today/hero/elapsedContent';
 import type { HeroContent } from '../today/hero/HeroCard';
 import type { TextContext } from '../today/textContext';
+import { getAdviceTopic } from './adviceTopic';
 
 /** The arc continues past the range by this share of the time up to the range's end. */
 const ARC_MARGIN_RATIO = 0.17;

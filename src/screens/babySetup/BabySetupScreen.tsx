@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { NewBabyForm } from './NewBabyForm';
 import { Button } from '../../components/Button';
 import { SkyBanner } from '../../components/illustrations/SkyBanner';
 import { Column, Row } from '../../components/Layout';
@@ -9,6 +8,7 @@ import { StackHeader } from '../../components/screen/ScreenHeader';
 import { Text } from '../../components/Text';
 import { openTab, type ScreenProps } from '../../navigation/routes';
 import { useSignOut } from '../account/useSignOut';
+import { NewBabyForm } from './NewBabyForm';
 
 export function BabySetupScreen({ navigation }: ScreenProps<'BabySetup'>) {
   const { t } = useTranslation();

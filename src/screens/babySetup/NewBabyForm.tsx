@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { BabyProfileFields } from './BabyProfileFields';
 import { Button } from '../../components/Button';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { PickerField } from '../../components/inputs/PickerField';
@@ -18,6 +17,7 @@ import { useRequest } from '../../hooks/useRequest';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { createBaby } from '../../store/babies/babyThunks';
 import { selectDeviceLocale, selectNow } from '../../store/runtime/runtimeSlice';
+import { BabyProfileFields } from './BabyProfileFields';
 
 export function NewBabyForm({ onCreated }: { onCreated?: () => void }) {
   const { t } = useTranslation();

@@ -1,10 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { NapCountSetting } from './NapCountSetting';
-import { StageComparison } from './StageComparison';
-import { StageHero } from './StageHero';
-import { StageList } from './StageList';
-import { useStageText } from './useStageText';
 import { Badge } from '../../components/Badge';
 import { NoticeCard } from '../../components/NoticeCard';
 import { Screen } from '../../components/screen/Screen';
@@ -17,6 +12,11 @@ import { findNextStageChange } from '../../domain/growth/stage';
 import { useBaby, useBabySelector } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectScheduleDate } from '../../store/growth/growthSelectors';
+import { NapCountSetting } from './NapCountSetting';
+import { StageComparison } from './StageComparison';
+import { StageHero } from './StageHero';
+import { StageList } from './StageList';
+import { useStageText } from './useStageText';
 
 export function AgeGuideScreen() {
   const { t } = useTranslation();

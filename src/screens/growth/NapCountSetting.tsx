@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { NapSuggestionCard } from './NapSuggestionCard';
-import { useStageText } from './useStageText';
 import { Card } from '../../components/Card';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { IconTile } from '../../components/IconTile';
@@ -21,6 +19,8 @@ import { selectIsOwner } from '../../store/babies/babySelectors';
 import { selectNapCountSuggestion, selectScheduleDate } from '../../store/growth/growthSelectors';
 import { chooseNapCount } from '../../store/growth/growthThunks';
 import { useTheme } from '../../theme/theme';
+import { NapSuggestionCard } from './NapSuggestionCard';
+import { useStageText } from './useStageText';
 
 /** Lets the owner hold or advance the nap count. Renders nothing under 13 weeks, when no naps are planned. */
 export function NapCountSetting() {

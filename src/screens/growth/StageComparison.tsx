@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { STAGE_FACTS, useStageText } from './useStageText';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
@@ -10,6 +9,7 @@ import { Text } from '../../components/Text';
 import type { StageChange } from '../../domain/growth/stage';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { spacing } from '../../theme/tokens';
+import { STAGE_FACTS, useStageText } from './useStageText';
 
 /** Naps, wake windows and sleep need, before and after a stage change. */
 export function StageComparison({ change }: { change: StageChange }) {

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DayShape } from './DayShape';
-import { STAGE_FACTS, useStageText } from './useStageText';
 import { Waves } from '../../components/illustrations/Waves';
 import { Column } from '../../components/Layout';
 import { SkyCard } from '../../components/SkyCard';
 import { Text } from '../../components/Text';
 import type { AgeRule } from '../../domain/age/ageRule';
 import { spacing } from '../../theme/tokens';
+import { DayShape } from './DayShape';
+import { STAGE_FACTS, useStageText } from './useStageText';
 
 interface StageHeroProps {
   label: string;

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DayShape } from './DayShape';
-import { STAGE_FACTS, useStageText } from './useStageText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -13,6 +11,8 @@ import { getDateAtAge } from '../../domain/growth/stage';
 import { useBaby } from '../../hooks/useBaby';
 import { useTheme } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
+import { DayShape } from './DayShape';
+import { STAGE_FACTS, useStageText } from './useStageText';
 
 interface StageRowProps {
   stage: AgeRule;

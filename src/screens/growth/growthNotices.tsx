@@ -1,8 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { NapSuggestionCard } from './NapSuggestionCard';
-import { StageComparison } from './StageComparison';
-import { useStageText } from './useStageText';
 import type { Action } from '../../components/Button';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { NoticeCard } from '../../components/NoticeCard';
@@ -28,6 +25,9 @@ import {
   snoozeNapCountSuggestion,
 } from '../../store/growth/growthThunks';
 import { defineNotice, type Notice } from '../today/notices/notice';
+import { NapSuggestionCard } from './NapSuggestionCard';
+import { StageComparison } from './StageComparison';
+import { useStageText } from './useStageText';
 
 function useAgeGuideAction(): Action {
   const { t } = useTranslation();

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { TYPE_APPEARANCE } from './FilterChips';
-import { useOlderDays } from './useOlderDays';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
@@ -11,6 +9,8 @@ import { FREE_HISTORY_DAYS, type HistoryFilter } from '../../domain/history/hist
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { LockedCard } from '../premium/LockedCard';
+import { TYPE_APPEARANCE } from './FilterChips';
+import { useOlderDays } from './useOlderDays';
 
 /** Fills the screen while there is no entry to list. */
 export function EmptyHistory({ filter, onAdd }: { filter: HistoryFilter; onAdd: () => void }) {

@@ -3,7 +3,6 @@ import { isEqual } from 'es-toolkit/predicate';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MergeOffer } from './MergeOffer';
 import { EVENT_APPEARANCE } from '../../components/eventAppearance';
 import { TimelineRow, type TimelineRowProps } from '../../components/timeline/TimelineRow';
 import { getEventTime } from '../../domain/events/event';
@@ -18,6 +17,7 @@ import { selectIsAnyRefused } from '../../store/history/historySelectors';
 import { selectNow, selectUserId } from '../../store/runtime/runtimeSlice';
 import { useLogSheet } from '../log/LogSheetProvider';
 import { joinDetails, useEventText } from '../log/useEventText';
+import { MergeOffer } from './MergeOffer';
 
 const REFUSED_APPEARANCE = { icon: 'alert-circle-outline', tone: 'error', variant: 'highlighted' } as const;
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useOlderDays } from './useOlderDays';
 import { NoticeCard } from '../../components/NoticeCard';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import type { HistoryFilter } from '../../domain/history/historyItems';
 import { spacing } from '../../theme/tokens';
 import { LockedCard } from '../premium/LockedCard';
+import { useOlderDays } from './useOlderDays';
 
 /** Follows the oldest listed day. */
 export function HistoryEnd({ filter }: { filter: HistoryFilter }) {

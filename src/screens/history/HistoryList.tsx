@@ -2,10 +2,6 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, VirtualizedList } from 'react-native';
 
-import { DayHeader } from './DayHeader';
-import { EmptyHistory } from './EmptyHistory';
-import { EntryRow } from './EntryRow';
-import { HistoryEnd } from './HistoryEnd';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { HistoryFilter, HistoryItem } from '../../domain/history/historyItems';
@@ -14,6 +10,10 @@ import { selectHistoryItems } from '../../store/history/historySelectors';
 import { useTheme } from '../../theme/theme';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { useLogSheet } from '../log/LogSheetProvider';
+import { DayHeader } from './DayHeader';
+import { EmptyHistory } from './EmptyHistory';
+import { EntryRow } from './EntryRow';
+import { HistoryEnd } from './HistoryEnd';
 
 const ADD_BUTTON_SIZE = 56;
 

@@ -2,8 +2,6 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FilterChips } from './FilterChips';
-import { HistoryList } from './HistoryList';
 import { Screen } from '../../components/screen/Screen';
 import { TabHeader } from '../../components/screen/ScreenHeader';
 import type { HistoryFilter } from '../../domain/history/historyItems';
@@ -11,6 +9,8 @@ import { useBaby } from '../../hooks/useBaby';
 import { useAppDispatch } from '../../hooks/useStore';
 import { clearOlderLogs } from '../../store/history/historySlice';
 import { SyncChip } from '../sync/SyncChip';
+import { FilterChips } from './FilterChips';
+import { HistoryList } from './HistoryList';
 
 export function HistoryScreen() {
   const { t } = useTranslation();

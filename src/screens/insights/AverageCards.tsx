@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { Figure, useFigureFormatters, type FigureProps } from './Figure';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import type { DailyAverages, Insights } from '../../domain/insights/insights';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatWakeWindow } from '../growth/useStageText';
+import { Figure, useFigureFormatters, type FigureProps } from './Figure';
 
 const MIN_CARD_WIDTH = 132;
 

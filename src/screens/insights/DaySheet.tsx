@@ -2,11 +2,6 @@ import { upperFirst } from 'es-toolkit/string';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ChartProps } from './charts/ChartParts';
-import { DayTrack, TimeAxis } from './charts/PatternChart';
-import { getDayStatus } from './dayStatus';
-import { useFigureFormatters } from './Figure';
-import { useSleepTimesText } from './useSleepTimesText';
 import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
@@ -18,6 +13,11 @@ import { addDays } from '../../domain/time/calendar';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme/tokens';
 import { STATUS_APPEARANCE } from '../sleepAmount/statusAppearance';
+import type { ChartProps } from './charts/ChartParts';
+import { DayTrack, TimeAxis } from './charts/PatternChart';
+import { getDayStatus } from './dayStatus';
+import { useFigureFormatters } from './Figure';
+import { useSleepTimesText } from './useSleepTimesText';
 
 function DayFigure({ label, value }: { label: string; value: string | null }) {
   const { t } = useTranslation();

@@ -2,11 +2,6 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CareAverages, SleepAverages } from './AverageCards';
-import { DaySheet } from './DaySheet';
-import { PatternCard } from './PatternCard';
-import { TotalsCard } from './TotalsCard';
-import { useInsights } from './useInsights';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/screen/Screen';
 import { TabHeader } from '../../components/screen/ScreenHeader';
@@ -21,6 +16,11 @@ import { openTab } from '../../navigation/routes';
 import { selectIsLogLoaded } from '../../store/events/eventSelectors';
 import { selectIsOnline } from '../../store/runtime/runtimeSlice';
 import { LockedState } from '../premium/LockedState';
+import { CareAverages, SleepAverages } from './AverageCards';
+import { DaySheet } from './DaySheet';
+import { PatternCard } from './PatternCard';
+import { TotalsCard } from './TotalsCard';
+import { useInsights } from './useInsights';
 
 interface CardsProps {
   insights: Insights;

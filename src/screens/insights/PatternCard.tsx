@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { AccessibleChart, type ChartProps } from './charts/ChartParts';
-import { PatternChart } from './charts/PatternChart';
-import { useSleepTimesText } from './useSleepTimesText';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { AccessibleChart, type ChartProps } from './charts/ChartParts';
+import { PatternChart } from './charts/PatternChart';
+import { useSleepTimesText } from './useSleepTimesText';
 
 export function PatternCard(chart: ChartProps) {
   const { t } = useTranslation();

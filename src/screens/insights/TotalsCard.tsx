@@ -1,9 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { AccessibleChart, Legend, type ChartProps } from './charts/ChartParts';
-import { TotalsChart } from './charts/TotalsChart';
-import { getDayStatus } from './dayStatus';
-import { Figure, useFigureFormatters } from './Figure';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
@@ -11,6 +7,10 @@ import { Text } from '../../components/Text';
 import type { DayInsights } from '../../domain/insights/dayInsights';
 import type { Insights } from '../../domain/insights/insights';
 import { useFormatters } from '../../hooks/useFormatters';
+import { AccessibleChart, Legend, type ChartProps } from './charts/ChartParts';
+import { TotalsChart } from './charts/TotalsChart';
+import { getDayStatus } from './dayStatus';
+import { Figure, useFigureFormatters } from './Figure';
 
 export function TotalsCard({
   insights,

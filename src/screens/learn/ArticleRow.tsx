@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ARTICLE_APPEARANCE } from './articleAppearance';
-import { useIsArticleLocked } from './useIsArticleLocked';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import type { ArticleId } from '../../data/articles/catalog';
 import { useAppNavigation } from '../../navigation/routes';
+import { ARTICLE_APPEARANCE } from './articleAppearance';
+import { useIsArticleLocked } from './useIsArticleLocked';
 
 interface ArticleRowProps {
   articleId: ArticleId;

@@ -1,12 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { ArticleHeader } from './article/ArticleHeader';
-import { ArticleMarkdown } from './article/ArticleMarkdown';
-import { SourceList } from './article/SourceList';
-import { useMarkArticleRead } from './articleNotices';
-import { ArticleRow } from './ArticleRow';
-import { useArticleBody } from './useArticleBodies';
-import { useIsArticleLocked } from './useIsArticleLocked';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/screen/Screen';
@@ -17,6 +10,13 @@ import type { Article } from '../../data/articles/catalog';
 import { findArticle } from '../../domain/articles/articles';
 import { openTab, type ScreenProps } from '../../navigation/routes';
 import { LockedCard } from '../premium/LockedCard';
+import { ArticleHeader } from './article/ArticleHeader';
+import { ArticleMarkdown } from './article/ArticleMarkdown';
+import { SourceList } from './article/SourceList';
+import { useMarkArticleRead } from './articleNotices';
+import { ArticleRow } from './ArticleRow';
+import { useArticleBody } from './useArticleBodies';
+import { useIsArticleLocked } from './useIsArticleLocked';
 
 function ArticleBody({ article, body }: { article: Article; body: string }) {
   const { t } = useTranslation();

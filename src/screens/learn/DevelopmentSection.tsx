@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ArticleRow } from './ArticleRow';
-import { describeTiming } from './articleText';
-import { FeaturedArticle } from './FeaturedArticle';
-import { useBabyAge } from './useBabyAge';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { groupArticlesByAge, type DevelopmentArticle } from '../../domain/articles/articles';
+import { ArticleRow } from './ArticleRow';
+import { describeTiming } from './articleText';
+import { FeaturedArticle } from './FeaturedArticle';
+import { useBabyAge } from './useBabyAge';
 
 const COLLAPSED_ROW_COUNT = 4;
 

@@ -1,9 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { getCurrentHeadline } from './articleText';
-import { SkyCard } from './SkyCard';
-import { useArticleBody } from './useArticleBodies';
-import { useIsArticleLocked } from './useIsArticleLocked';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
@@ -15,6 +11,10 @@ import { getReadingMinutes } from '../../domain/articles/readingTime';
 import { useBaby } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppNavigation } from '../../navigation/routes';
+import { getCurrentHeadline } from './articleText';
+import { SkyCard } from './SkyCard';
+import { useArticleBody } from './useArticleBodies';
+import { useIsArticleLocked } from './useIsArticleLocked';
 
 export function FeaturedArticle({ article, age }: { article: Article; age: Age }) {
   const { t } = useTranslation();

@@ -2,8 +2,6 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ArticleRow } from './ArticleRow';
-import { SearchResults } from './SearchResults';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
@@ -15,6 +13,8 @@ import { Text } from '../../components/Text';
 import { ARTICLES } from '../../data/articles/catalog';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useAppNavigation } from '../../navigation/routes';
+import { ArticleRow } from './ArticleRow';
+import { SearchResults } from './SearchResults';
 
 const MAX_QUERY_LENGTH = 80;
 const CATEGORIES = ['safety', 'guide'] as const;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DevelopmentSection } from './DevelopmentSection';
-import { KnowledgeSection } from './KnowledgeSection';
 import { Screen } from '../../components/screen/Screen';
 import { TabHeader } from '../../components/screen/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { DevelopmentSection } from './DevelopmentSection';
+import { KnowledgeSection } from './KnowledgeSection';
 
 const SECTIONS = ['development', 'knowledge'] as const;
 

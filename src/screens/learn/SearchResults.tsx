@@ -1,8 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ArticleRow } from './ArticleRow';
-import { useArticleBodies } from './useArticleBodies';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { NoticeCard } from '../../components/NoticeCard';
@@ -10,6 +8,8 @@ import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { ARTICLES } from '../../data/articles/catalog';
 import { buildSearchIndex, searchIndex } from '../../domain/articles/search';
+import { ArticleRow } from './ArticleRow';
+import { useArticleBodies } from './useArticleBodies';
 
 const HEADING_FIELDS = ['title', 'summary', 'tags'] as const;
 

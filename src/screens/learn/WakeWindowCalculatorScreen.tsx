@@ -1,10 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AgePicker } from './AgePicker';
-import { ArticleRow } from './ArticleRow';
-import { SkyCard } from './SkyCard';
-import { useBabyAge } from './useBabyAge';
 import { EVENT_APPEARANCE } from '../../components/eventAppearance';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
@@ -17,6 +13,10 @@ import { getAgeRule, isNewbornRule, type AgeRule } from '../../domain/age/ageRul
 import { getWakeWindowMinutes } from '../../domain/schedule/sleepModel';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { AgePicker } from './AgePicker';
+import { ArticleRow } from './ArticleRow';
+import { SkyCard } from './SkyCard';
+import { useBabyAge } from './useBabyAge';
 
 function WindowList({ rule }: { rule: AgeRule }) {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Checklist } from './windDown/Checklist';
-import { StepEditor } from './windDown/StepEditor';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/screen/Screen';
 import { StackHeader } from '../../components/screen/ScreenHeader';
 import { useBabySelector } from '../../hooks/useBaby';
 import { selectWindDownSteps } from '../../store/windDown/windDownSelectors';
+import { Checklist } from './windDown/Checklist';
+import { StepEditor } from './windDown/StepEditor';
 
 export function WindDownScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ARTICLE_APPEARANCE } from './articleAppearance';
-import { getCurrentHeadline } from './articleText';
 import { NoticeCard } from '../../components/NoticeCard';
 import type { Article } from '../../data/articles/catalog';
 import { getAge } from '../../domain/age/age';
@@ -16,6 +14,8 @@ import { selectToday } from '../../store/babies/babySelectors';
 import { selectHasFeature } from '../../store/premium/premiumSelectors';
 import type { RootState } from '../../store/types';
 import { defineNotice, type Notice } from '../today/notices/notice';
+import { ARTICLE_APPEARANCE } from './articleAppearance';
+import { getCurrentHeadline } from './articleText';
 
 const getNoticeId = (article: Article) => `article:${article.id}`;
 

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useLogSheet } from './LogSheetProvider';
-import { joinDetails, useEventText } from './useEventText';
 import { Card } from '../../components/Card';
 import { EVENT_APPEARANCE } from '../../components/eventAppearance';
 import { IconTile, type IconTileProps } from '../../components/IconTile';
@@ -16,6 +14,8 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectDiapers, selectFeedings } from '../../store/events/eventSelectors';
 import { selectNow } from '../../store/runtime/runtimeSlice';
 import { spacing } from '../../theme/tokens';
+import { useLogSheet } from './LogSheetProvider';
+import { joinDetails, useEventText } from './useEventText';
 
 interface CareCardProps extends Pick<IconTileProps, 'icon' | 'tone'> {
   label: string;

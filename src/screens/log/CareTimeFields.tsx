@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { InstantField } from './InstantField';
-import { RecentTimeChips } from './RecentTimeChips';
 import { Column } from '../../components/Layout';
 import { spacing } from '../../theme/tokens';
+import { InstantField } from './InstantField';
+import { RecentTimeChips } from './RecentTimeChips';
 
 interface CareTimeFieldsProps {
   value: number;

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSheetControls } from './sheetControls';
 import { Button } from '../../components/Button';
 import { useConfirmation } from '../../components/overlays/DialogProvider';
 import type { BabyEvent } from '../../domain/events/event';
@@ -9,6 +8,7 @@ import { useBaby } from '../../hooks/useBaby';
 import { useLogFeedback } from '../../hooks/useLogFeedback';
 import { useAppDispatch } from '../../hooks/useStore';
 import { applyEventChanges } from '../../store/events/eventThunks';
+import { useSheetControls } from './sheetControls';
 
 export function DeleteEventButton({ events }: { events: readonly BabyEvent[] }) {
   const { t } = useTranslation();

@@ -1,10 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { CareTimeFields } from './CareTimeFields';
-import { EventFormFooter } from './EventFormFooter';
-import { KindPicker } from './KindPicker';
-import { useEventDraft } from './useEventDraft';
-import { useSaveCareEvent } from './useSaveCareEvent';
 import type { IconName } from '../../components/Icon';
 import {
   DIAPER_KINDS,
@@ -12,6 +7,11 @@ import {
   type DiaperEvent,
   type DiaperKind,
 } from '../../domain/events/event';
+import { CareTimeFields } from './CareTimeFields';
+import { EventFormFooter } from './EventFormFooter';
+import { KindPicker } from './KindPicker';
+import { useEventDraft } from './useEventDraft';
+import { useSaveCareEvent } from './useSaveCareEvent';
 
 const KIND_ICONS: Record<DiaperKind, IconName> = {
   wet: 'water-outline',

@@ -1,8 +1,8 @@
+import type { BabyEvent, EventContent } from '../../domain/events/event';
 import { DeleteEventButton } from './DeleteEventButton';
 import { NoteField } from './NoteField';
 import { SaveButton } from './SaveButton';
 import type { EventDraft } from './useEventDraft';
-import type { BabyEvent, EventContent } from '../../domain/events/event';
 
 interface EventFormFooterProps<Content extends EventContent> {
   form: EventDraft<Content>;

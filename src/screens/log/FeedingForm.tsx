@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
+import { EVENT_APPEARANCE } from '../../components/eventAppearance';
+import { FEEDING_KINDS, type FeedingContent, type FeedingEvent } from '../../domain/events/event';
+import { clearUnusedQuantities, suggestFeeding } from '../../domain/events/feeding';
+import { useBabySelector } from '../../hooks/useBaby';
+import { selectFeedings } from '../../store/events/eventSelectors';
 import { CareTimeFields } from './CareTimeFields';
 import { EventFormFooter } from './EventFormFooter';
 import { FeedingQuantity } from './FeedingQuantity';
 import { KindPicker } from './KindPicker';
 import { useEventDraft } from './useEventDraft';
 import { useSaveCareEvent } from './useSaveCareEvent';
-import { EVENT_APPEARANCE } from '../../components/eventAppearance';
-import { FEEDING_KINDS, type FeedingContent, type FeedingEvent } from '../../domain/events/event';
-import { clearUnusedQuantities, suggestFeeding } from '../../domain/events/feeding';
-import { useBabySelector } from '../../hooks/useBaby';
-import { selectFeedings } from '../../store/events/eventSelectors';
 
 export function FeedingForm({ feeding }: { feeding?: FeedingEvent }) {
   const { t } = useTranslation();

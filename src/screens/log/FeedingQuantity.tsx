@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QuantityStepper } from './QuantityStepper';
-import type { EventDraft } from './useEventDraft';
 import type { FeedingContent } from '../../domain/events/event';
 import { MAX_AMOUNT_ML, MAX_FEEDING_MINUTES } from '../../domain/events/eventSchema';
 import { getLastBottleAmount, isBreastKind } from '../../domain/events/feeding';
@@ -11,6 +9,8 @@ import { convertFromMl, convertToMl, type VolumeUnit } from '../../domain/events
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectVolumeUnit } from '../../store/preferences/preferenceSelectors';
+import { QuantityStepper } from './QuantityStepper';
+import type { EventDraft } from './useEventDraft';
 
 const DURATION_SCALE: QuantityScale = { step: 1, initial: 10, max: MAX_FEEDING_MINUTES };
 const AMOUNT_SCALES: Record<VolumeUnit, QuantityScale> = {

@@ -1,16 +1,16 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Sheet } from '../../components/overlays/Sheet';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { EVENT_TYPES } from '../../domain/events/event';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { DiaperForm } from './DiaperForm';
 import { FeedingForm } from './FeedingForm';
 import type { LogRequest } from './logRequest';
 import { NightWakingForm } from './NightWakingForm';
 import { SheetControlsContext } from './sheetControls';
 import { SleepForm } from './SleepForm';
-import { Sheet } from '../../components/overlays/Sheet';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { EVENT_TYPES } from '../../domain/events/event';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 
 interface LogSheetProps {
   request: LogRequest;

@@ -1,10 +1,10 @@
 import { useState, type PropsWithChildren } from 'react';
 
-import type { LogRequest } from './logRequest';
-import { LogSheet } from './LogSheet';
 import { createRequiredContext } from '../../hooks/createRequiredContext';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectActiveBaby } from '../../store/babies/babySelectors';
+import type { LogRequest } from './logRequest';
+import { LogSheet } from './LogSheet';
 
 const [LogSheetContext, useLogSheet] =
   createRequiredContext<(request: LogRequest) => void>('LogSheetContext');

@@ -1,11 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InstantField } from './InstantField';
-import { SaveButton } from './SaveButton';
-import { useSheetControls } from './sheetControls';
-import { useEventText } from './useEventText';
-import { useFinishSave } from './useFinishSave';
 import { Text } from '../../components/Text';
 import { findCurrentSleep } from '../../domain/events/currentSleep';
 import {
@@ -22,6 +17,11 @@ import { useServices } from '../../hooks/useServices';
 import { useAppStore } from '../../hooks/useStore';
 import { applyEventChanges } from '../../store/events/eventThunks';
 import { selectSleepsAround } from '../../store/history/historySelectors';
+import { InstantField } from './InstantField';
+import { SaveButton } from './SaveButton';
+import { useSheetControls } from './sheetControls';
+import { useEventText } from './useEventText';
+import { useFinishSave } from './useFinishSave';
 
 export function NightWakingForm({ night: openedNight }: { night: Sleep }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSheetControls } from './sheetControls';
 import { Button } from '../../components/Button';
+import { useSheetControls } from './sheetControls';
 
 export function SaveButton({ onSave }: { onSave: () => void }) {
   const { t } = useTranslation();

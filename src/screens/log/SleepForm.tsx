@@ -1,11 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { EventFormFooter } from './EventFormFooter';
-import { InstantField } from './InstantField';
-import { RecentTimeChips } from './RecentTimeChips';
-import { useSheetControls } from './sheetControls';
-import { useEventDraft } from './useEventDraft';
-import { useSaveSleep } from './useSaveSleep';
 import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { classifySleep } from '../../domain/events/classifySleeps';
@@ -18,6 +12,12 @@ import { useBabySelector } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectSleeps } from '../../store/events/eventSelectors';
 import { selectPlanInput } from '../../store/schedule/scheduleSelectors';
+import { EventFormFooter } from './EventFormFooter';
+import { InstantField } from './InstantField';
+import { RecentTimeChips } from './RecentTimeChips';
+import { useSheetControls } from './sheetControls';
+import { useEventDraft } from './useEventDraft';
+import { useSaveSleep } from './useSaveSleep';
 
 interface SleepFormProps {
   sleep?: Sleep;

@@ -1,5 +1,5 @@
-import type { LogRequest } from './logRequest';
 import { createRequiredContext } from '../../hooks/createRequiredContext';
+import type { LogRequest } from './logRequest';
 
 /** What a form can do with the Log event sheet that contains it. */
 export interface SheetControls {

@@ -1,11 +1,11 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
 
-import { useSheetControls } from './sheetControls';
 import type { EventContent } from '../../domain/events/event';
 import { createEventContentSchema, MAX_NOTE_LENGTH } from '../../domain/events/eventSchema';
 import { useServices } from '../../hooks/useServices';
 import { useValidationMessage } from '../../hooks/useValidationMessage';
+import { useSheetControls } from './sheetControls';
 
 interface FieldIssue {
   path: PropertyKey[];

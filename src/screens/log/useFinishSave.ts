@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSheetControls } from './sheetControls';
 import { useToast } from '../../components/overlays/ToastProvider';
 import type { EventType } from '../../domain/events/event';
 import type { EventChange } from '../../domain/events/revision';
 import { useLogFeedback } from '../../hooks/useLogFeedback';
+import { useSheetControls } from './sheetControls';
 
 /** Returns a function that reports the outcome of a save and closes the sheet. */
 export function useFinishSave() {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFinishSave } from './useFinishSave';
 import type { BabyEvent, DiaperContent, FeedingContent } from '../../domain/events/event';
 import type { EventChange } from '../../domain/events/revision';
 import { useBaby } from '../../hooks/useBaby';
 import { useAppDispatch } from '../../hooks/useStore';
 import { applyEventChanges } from '../../store/events/eventThunks';
+import { useFinishSave } from './useFinishSave';
 
 /** Returns a function that saves a feeding or diaper form. `previous` is unset for a new event. */
 export function useSaveCareEvent(previous: BabyEvent | undefined) {

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEventText } from './useEventText';
-import { useFinishSave } from './useFinishSave';
 import { useConfirmation } from '../../components/overlays/DialogProvider';
 import { findCurrentSleep } from '../../domain/events/currentSleep';
 import type { SleepContent } from '../../domain/events/event';
@@ -13,6 +11,8 @@ import { useBaby } from '../../hooks/useBaby';
 import { useAppStore } from '../../hooks/useStore';
 import { saveSleep } from '../../store/events/sleepThunks';
 import { selectSleepsAround } from '../../store/history/historySelectors';
+import { useEventText } from './useEventText';
+import { useFinishSave } from './useFinishSave';
 
 /** Saves a sleep form after checking it against the rest of the log. `editedSleep` is unset for a new sleep. */
 export function useSaveSleep(editedSleep: Sleep | undefined) {

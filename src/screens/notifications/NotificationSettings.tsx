@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { PermissionCard } from './PermissionCard';
-import { ReminderLeadRow } from './ReminderLeadRow';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -11,6 +9,8 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectUserSettings } from '../../store/account/accountSelectors';
 import { updateUserSettings } from '../../store/account/accountSlice';
 import { selectPermissionIssue } from '../../store/notifications/permissions';
+import { PermissionCard } from './PermissionCard';
+import { ReminderLeadRow } from './ReminderLeadRow';
 
 export function NotificationSettings() {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { PermissionCard } from './PermissionCard';
 import type { Baby } from '../../domain/baby/baby';
 import { useAppDispatch } from '../../hooks/useStore';
 import { selectUserSettings } from '../../store/account/accountSelectors';
@@ -7,6 +6,7 @@ import { selectPermissionIssue, type PermissionIssue } from '../../store/notific
 import { selectIsNight } from '../../store/schedule/scheduleSelectors';
 import type { RootState } from '../../store/types';
 import { defineNotice, type Notice } from '../today/notices/notice';
+import { PermissionCard } from './PermissionCard';
 
 const getNoticeId = (issue: PermissionIssue) => `notificationPermission:${issue}`;
 

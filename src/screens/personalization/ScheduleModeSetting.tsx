@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { selectOfferId } from './personalizationNotices';
 import { Card } from '../../components/Card';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { IconTile } from '../../components/IconTile';
@@ -16,6 +15,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { dismissNotice } from '../../store/account/accountSlice';
 import { selectIsOwner } from '../../store/babies/babySelectors';
 import { selectModeErrors } from '../../store/personalization/personalizationSlice';
+import { selectOfferId } from './personalizationNotices';
 
 const MODES: ScheduleMode[] = ['ageBased', 'personalized'];
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useManageSubscription } from './useManageSubscription';
 import { NoticeCard } from '../../components/NoticeCard';
 import { isStoreBilling } from '../../domain/premium/entitlement';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectEntitlement } from '../../store/premium/premiumSelectors';
+import { useManageSubscription } from './useManageSubscription';
 
 /** Warns a subscriber that deleting the account does not stop the store's charges. */
 export function BillingWarning() {

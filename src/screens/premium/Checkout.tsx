@@ -1,10 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LegalLinks } from './LegalLinks';
-import { PLAN_OPTION_HEIGHT, PlanOption } from './PlanOption';
-import { useCheckout } from './useCheckout';
-import { useOffers } from './useOffers';
 import { Button } from '../../components/Button';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import type { IconTileProps } from '../../components/IconTile';
@@ -14,6 +10,10 @@ import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { getSavingPercent, PLANS, type Plan } from '../../domain/premium/plans';
 import type { IncompleteOutcome } from '../../services/billing/billingService';
+import { LegalLinks } from './LegalLinks';
+import { PLAN_OPTION_HEIGHT, PlanOption } from './PlanOption';
+import { useCheckout } from './useCheckout';
+import { useOffers } from './useOffers';
 
 const APPEARANCE_BY_OUTCOME: Record<IncompleteOutcome, IconTileProps> = {
   pending: { icon: 'clock-outline', tone: 'notice' },

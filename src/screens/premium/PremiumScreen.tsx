@@ -2,10 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Checkout } from './Checkout';
-import { LegalLinks } from './LegalLinks';
-import { SubscriptionDetails } from './SubscriptionDetails';
-import { usePremiumStatus } from './usePremiumStatus';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -17,6 +13,10 @@ import { hasSubscription, type PremiumStatus } from '../../domain/premium/premiu
 import { useAppNavigation } from '../../navigation/routes';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
+import { Checkout } from './Checkout';
+import { LegalLinks } from './LegalLinks';
+import { SubscriptionDetails } from './SubscriptionDetails';
+import { usePremiumStatus } from './usePremiumStatus';
 
 const BANNER_HEIGHT = 136;
 const BENEFITS = ['schedule', 'upcoming', 'insights', 'sharing'] as const;

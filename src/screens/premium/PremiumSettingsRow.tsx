@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePremiumStatus } from './usePremiumStatus';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useAppNavigation } from '../../navigation/routes';
+import { usePremiumStatus } from './usePremiumStatus';
 
 export function PremiumSettingsRow() {
   const { t } = useTranslation();

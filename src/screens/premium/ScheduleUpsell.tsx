@@ -1,9 +1,9 @@
-import { useLockedContent } from './useLockedContent';
 import { NoticeCard } from '../../components/NoticeCard';
 import { isNewbornRule } from '../../domain/age/ageRule';
 import { useBabySelector } from '../../hooks/useBaby';
 import { useHasFeature } from '../../hooks/useHasFeature';
 import { selectSchedule } from '../../store/schedule/scheduleSelectors';
+import { useLockedContent } from './useLockedContent';
 
 /** The only mention of Premium on Today: a link, shown when Premium would replace the advice with a plan. */
 export function ScheduleUpsell() {

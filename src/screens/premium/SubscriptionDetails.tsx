@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { LegalLinks } from './LegalLinks';
-import { useManageSubscription } from './useManageSubscription';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { MONTH_COUNT_BY_PLAN } from '../../domain/premium/plans';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectEntitlement } from '../../store/premium/premiumSelectors';
+import { LegalLinks } from './LegalLinks';
+import { useManageSubscription } from './useManageSubscription';
 
 export function SubscriptionDetails() {
   const { t } = useTranslation();

@@ -1,9 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { BabyProfileSummary } from './BabyProfileSummary';
-import { DayFields } from './DayFields';
-import { TimeZoneSetting } from './TimeZoneSetting';
-import { useBabyProfileForm } from './useBabyProfileForm';
 import { Button } from '../../components/Button';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { Screen } from '../../components/screen/Screen';
@@ -14,6 +10,10 @@ import { selectIsOwner, selectToday } from '../../store/babies/babySelectors';
 import { BabyProfileFields } from '../babySetup/BabyProfileFields';
 import { NapCountSetting } from '../growth/NapCountSetting';
 import { ScheduleModeSetting } from '../personalization/ScheduleModeSetting';
+import { BabyProfileSummary } from './BabyProfileSummary';
+import { DayFields } from './DayFields';
+import { TimeZoneSetting } from './TimeZoneSetting';
+import { useBabyProfileForm } from './useBabyProfileForm';
 
 function BabySettings() {
   const { t } = useTranslation();

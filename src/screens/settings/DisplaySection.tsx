@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { PreferenceRow } from './PreferenceRow';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { LANGUAGES, type Language } from '../../domain/account/user';
+import { PreferenceRow } from './PreferenceRow';
 
 /** Not translated, so that a user finds their language whichever one is active. */
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español', fr: 'Français' };

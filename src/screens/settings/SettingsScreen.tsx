@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { DisplaySection } from './DisplaySection';
 import { Avatar } from '../../components/Avatar';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -10,6 +9,7 @@ import { useBaby } from '../../hooks/useBaby';
 import type { ScreenProps } from '../../navigation/routes';
 import { AccountSection } from '../account/AccountSection';
 import { NotificationSettings } from '../notifications/NotificationSettings';
+import { DisplaySection } from './DisplaySection';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { InviteCard } from './InviteCard';
-import { useOpenInvites } from './useOpenInvites';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ErrorMessage } from '../../components/ErrorMessage';
@@ -20,6 +18,8 @@ import { selectMembers } from '../../store/babies/babySelectors';
 import { selectIsOnline } from '../../store/runtime/runtimeSlice';
 import { createInvite } from '../../store/sharing/sharingThunks';
 import { LockedCard } from '../premium/LockedCard';
+import { InviteCard } from './InviteCard';
+import { useOpenInvites } from './useOpenInvites';
 
 interface NewInviteProps {
   openInviteCount: number;

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useReturnToToday } from './useReturnToToday';
 import { ConfirmedRequestButton } from '../../components/ConfirmedRequestButton';
 import { useBaby } from '../../hooks/useBaby';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectOutboxEntries } from '../../store/events/eventSelectors';
 import { leaveBaby } from '../../store/sharing/sharingThunks';
+import { useReturnToToday } from './useReturnToToday';
 
 export function LeaveBabyButton() {
   const { t } = useTranslation();

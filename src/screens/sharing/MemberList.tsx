@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MemberSheet } from './MemberSheet';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
@@ -19,6 +18,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOwner, selectMembers } from '../../store/babies/babySelectors';
 import { selectUserId } from '../../store/runtime/runtimeSlice';
 import type { Tone } from '../../theme/colors';
+import { MemberSheet } from './MemberSheet';
 
 const AVATAR_TONES: Tone[] = ['nap', 'feeding', 'diaper', 'notice', 'night', 'success'];
 

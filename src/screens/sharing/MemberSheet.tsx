@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { TransferBabyButton } from './TransferBabyButton';
 import { ConfirmedRequestButton } from '../../components/ConfirmedRequestButton';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/Text';
 import type { Membership } from '../../domain/baby/baby';
 import { useAppDispatch } from '../../hooks/useStore';
 import { revokeMember } from '../../store/sharing/sharingThunks';
+import { TransferBabyButton } from './TransferBabyButton';
 
 export function MemberSheet({ member, onClose }: { member: Membership; onClose: () => void }) {
   const { t } = useTranslation();

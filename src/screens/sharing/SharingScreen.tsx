@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { InviteSection } from './InviteSection';
-import { LeaveBabyButton } from './LeaveBabyButton';
-import { MemberList } from './MemberList';
 import { NoticeCard } from '../../components/NoticeCard';
 import { Screen } from '../../components/screen/Screen';
 import { StackHeader } from '../../components/screen/ScreenHeader';
 import { ScreenIntro } from '../../components/screen/ScreenIntro';
 import { useBaby, useBabySelector } from '../../hooks/useBaby';
 import { selectIsOwner } from '../../store/babies/babySelectors';
+import { InviteSection } from './InviteSection';
+import { LeaveBabyButton } from './LeaveBabyButton';
+import { MemberList } from './MemberList';
 
 export function SharingScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DIAL_COLORS, DIAL_SIZE, SleepDial } from './SleepDial';
-import { STATUS_APPEARANCE } from './statusAppearance';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
@@ -12,6 +10,8 @@ import type { SleepAmount } from '../../domain/amount/sleepAmount';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
+import { DIAL_COLORS, DIAL_SIZE, SleepDial } from './SleepDial';
+import { STATUS_APPEARANCE } from './statusAppearance';
 
 export function AmountHero({ amount }: { amount: SleepAmount }) {
   const { t } = useTranslation();

@@ -2,8 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { STATUS_APPEARANCE } from './statusAppearance';
-import { TargetTrack } from './TargetBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -17,6 +15,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { openTab } from '../../navigation/routes';
 import { selectRecentDays } from '../../store/amount/amountSelectors';
 import { FIXED_LAYOUT_FONT_SCALE } from '../../theme/tokens';
+import { STATUS_APPEARANCE } from './statusAppearance';
+import { TargetTrack } from './TargetBar';
 
 function DayRow({ day: { date, totalMinutes, rule, status } }: { day: CalendarDay }) {
   const { t } = useTranslation();

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { STATUS_APPEARANCE } from './statusAppearance';
-import { TargetBar } from './TargetBar';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -11,6 +9,8 @@ import { useBabySelector } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectSleepAmount } from '../../store/schedule/scheduleSelectors';
+import { STATUS_APPEARANCE } from './statusAppearance';
+import { TargetBar } from './TargetBar';
 
 export function SleepAmountCard() {
   const { t } = useTranslation();

@@ -1,9 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { AmountHero } from './AmountHero';
-import { NextStepCard } from './NextStepCard';
-import { RecentDays } from './RecentDays';
-import { TargetBar } from './TargetBar';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { ListGroup } from '../../components/ListGroup';
@@ -18,6 +14,10 @@ import { useBabySelector } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectSleepAmount } from '../../store/schedule/scheduleSelectors';
 import { ArticleRow } from '../learn/ArticleRow';
+import { AmountHero } from './AmountHero';
+import { NextStepCard } from './NextStepCard';
+import { RecentDays } from './RecentDays';
+import { TargetBar } from './TargetBar';
 
 export function SleepAmountScreen() {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SyncSheet } from './SyncSheet';
 import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
@@ -14,6 +13,7 @@ import {
 } from '../../store/sync/syncSelectors';
 import { setIsSyncSheetOpen } from '../../store/sync/syncStatusSlice';
 import { sizes } from '../../theme/tokens';
+import { SyncSheet } from './SyncSheet';
 
 function OfflineChip({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueuedRow, RefusedRow } from './QueuedRows';
 import { ListGroup } from '../../components/ListGroup';
 import { NoticeCard } from '../../components/NoticeCard';
 import { Sheet } from '../../components/overlays/Sheet';
@@ -13,6 +12,7 @@ import {
   selectRefusedRevisions,
   selectWaitingRevisions,
 } from '../../store/sync/syncSelectors';
+import { QueuedRow, RefusedRow } from './QueuedRows';
 
 const MAX_WAITING_ROWS = 20;
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SleepButton } from './SleepButton';
 import { Card } from '../../components/Card';
 import { EVENT_APPEARANCE } from '../../components/eventAppearance';
 import { Icon, type IconName } from '../../components/Icon';
@@ -9,6 +8,7 @@ import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../theme/tokens';
 import { useLogSheet } from '../log/LogSheetProvider';
+import { SleepButton } from './SleepButton';
 
 function QuickAddButton({ type, icon }: { type: 'feeding' | 'diaper'; icon: IconName }) {
   const { t } = useTranslation();

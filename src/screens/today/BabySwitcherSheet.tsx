@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useStateLabel } from './useStateLabel';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
@@ -14,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useAppNavigation } from '../../navigation/routes';
 import { setActiveBaby } from '../../store/babies/babiesSlice';
 import { selectBabies, selectToday } from '../../store/babies/babySelectors';
+import { useStateLabel } from './useStateLabel';
 
 function BabyOption({ baby, onPress }: { baby: Baby; onPress: () => void }) {
   const { formatAge } = useFormatters();

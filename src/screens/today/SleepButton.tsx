@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useStateLabel } from './useStateLabel';
 import { Icon } from '../../components/Icon';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -15,6 +14,7 @@ import { toggleSleep } from '../../store/events/sleepThunks';
 import { useTheme } from '../../theme/theme';
 import { FIXED_LAYOUT_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
 import { useLogSheet } from '../log/LogSheetProvider';
+import { useStateLabel } from './useStateLabel';
 
 export function SleepButton() {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { BabySwitcherSheet } from './BabySwitcherSheet';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -16,6 +15,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { selectToday } from '../../store/babies/babySelectors';
 import { FIXED_LAYOUT_FONT_SCALE, sizes, spacing } from '../../theme/tokens';
 import { SyncChip } from '../sync/SyncChip';
+import { BabySwitcherSheet } from './BabySwitcherSheet';
 
 export function TodayHeader() {
   const { t } = useTranslation();

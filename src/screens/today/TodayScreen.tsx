@@ -1,17 +1,17 @@
-import { ActionBar } from './ActionBar';
 import { Screen } from '../../components/screen/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useBabySelector } from '../../hooks/useBaby';
 import { selectIsLogLoaded } from '../../store/events/eventSelectors';
 import { selectIsOffline } from '../../store/sync/syncSelectors';
+import { FullScheduleCountdown } from '../advice/FullScheduleCountdown';
+import { CareSummary } from '../log/CareSummary';
+import { ScheduleUpsell } from '../premium/ScheduleUpsell';
 import { SleepAmountCard } from '../sleepAmount/SleepAmountCard';
+import { ActionBar } from './ActionBar';
 import { ScheduleHero } from './hero/ScheduleHero';
 import { TodayNotice } from './notices/TodayNotice';
 import { TodayTimeline } from './timeline/TodayTimeline';
 import { TodayHeader } from './TodayHeader';
-import { FullScheduleCountdown } from '../advice/FullScheduleCountdown';
-import { CareSummary } from '../log/CareSummary';
-import { ScheduleUpsell } from '../premium/ScheduleUpsell';
 
 export function TodayScreen() {
   const isLoading = useBabySelector(

@@ -1,8 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { OfflineNotice } from './OfflineNotice';
-import { ExportFrame } from './TransferFrame';
-import { TransferHeading } from './TransferHeading';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
@@ -10,6 +7,9 @@ import { ListRow } from '../../components/ListRow';
 import { useBaby } from '../../hooks/useBaby';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/runtime/runtimeSlice';
+import { OfflineNotice } from './OfflineNotice';
+import { ExportFrame } from './TransferFrame';
+import { TransferHeading } from './TransferHeading';
 
 const FACTS = [
   { key: 'contents', icon: 'format-list-bulleted', tone: 'nap' },

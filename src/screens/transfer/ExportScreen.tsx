@@ -1,12 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { ExportIntro } from './ExportIntro';
-import { LogSummaryCard } from './LogSummaryCard';
-import { TransferActivity } from './TransferActivity';
-import { TransferFailure } from './TransferFailure';
-import { ExportFrame } from './TransferFrame';
-import { TransferHeading } from './TransferHeading';
-import { useTransferState } from './useTransferState';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorMessage } from '../../components/ErrorMessage';
@@ -17,6 +10,13 @@ import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
 import { openTab } from '../../navigation/routes';
 import { prepareExport, type LogExport } from '../../store/transfer/exportThunks';
+import { ExportIntro } from './ExportIntro';
+import { LogSummaryCard } from './LogSummaryCard';
+import { TransferActivity } from './TransferActivity';
+import { TransferFailure } from './TransferFailure';
+import { ExportFrame } from './TransferFrame';
+import { TransferHeading } from './TransferHeading';
+import { useTransferState } from './useTransferState';
 
 type ExportState =
   | { step: 'intro' | 'empty' }

@@ -1,8 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { OfflineNotice } from './OfflineNotice';
-import { ImportFrame } from './TransferFrame';
-import { TransferHeading } from './TransferHeading';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -14,6 +11,9 @@ import { Text } from '../../components/Text';
 import { FORMAT_NAMES } from '../../domain/transfer/formats/layout';
 import { MAX_FILE_MEGABYTES } from '../../domain/transfer/importFile';
 import { useBaby } from '../../hooks/useBaby';
+import { OfflineNotice } from './OfflineNotice';
+import { ImportFrame } from './TransferFrame';
+import { TransferHeading } from './TransferHeading';
 
 const INSTRUCTIONS = [
   { key: 'export', icon: 'tray-arrow-up', tone: 'feeding' },

@@ -1,11 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { ImportNotices } from './ImportNotices';
-import { LogSummaryCard } from './LogSummaryCard';
-import { OfflineNotice } from './OfflineNotice';
-import { SkippedRowList } from './SkippedRowList';
-import { ImportFrame } from './TransferFrame';
-import { TransferHeading } from './TransferHeading';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
@@ -19,6 +13,12 @@ import type { ImportPlan } from '../../domain/transfer/planImport';
 import { useBaby } from '../../hooks/useBaby';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/runtime/runtimeSlice';
+import { ImportNotices } from './ImportNotices';
+import { LogSummaryCard } from './LogSummaryCard';
+import { OfflineNotice } from './OfflineNotice';
+import { SkippedRowList } from './SkippedRowList';
+import { ImportFrame } from './TransferFrame';
+import { TransferHeading } from './TransferHeading';
 
 function FileList({ tables, plan }: { tables: ImportTable[]; plan: ImportPlan }) {
   const { t } = useTranslation();

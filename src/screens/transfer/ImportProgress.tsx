@@ -2,14 +2,14 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { OfflineNotice } from './OfflineNotice';
-import { ImportFrame } from './TransferFrame';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { useConfirmation } from '../../components/overlays/DialogProvider';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
+import { OfflineNotice } from './OfflineNotice';
+import { ImportFrame } from './TransferFrame';
 
 interface ProgressProps {
   addedCount: number;

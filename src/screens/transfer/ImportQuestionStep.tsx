@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ImportFrame } from './TransferFrame';
-import { TransferHeading } from './TransferHeading';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -11,6 +9,8 @@ import { DATE_ORDERS, parseDateTime } from '../../domain/transfer/dateTimeText';
 import type { ImportQuestion } from '../../domain/transfer/questions';
 import { useBaby } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
+import { ImportFrame } from './TransferFrame';
+import { TransferHeading } from './TransferHeading';
 
 const ICONS = {
   child: 'baby-face-outline',

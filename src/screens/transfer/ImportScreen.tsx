@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useBaby } from '../../hooks/useBaby';
 import { ImportIntro } from './ImportIntro';
 import { ImportPreview } from './ImportPreview';
 import { ImportProgress, ImportProgressBar } from './ImportProgress';
@@ -9,7 +10,6 @@ import { TransferActivity } from './TransferActivity';
 import { TransferFailure } from './TransferFailure';
 import { ImportFrame } from './TransferFrame';
 import { useImportFlow } from './useImportFlow';
-import { useBaby } from '../../hooks/useBaby';
 
 function ImportFlow() {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { LogSummaryCard } from './LogSummaryCard';
-import { ImportFrame } from './TransferFrame';
-import { TransferHeading } from './TransferHeading';
 import { Button } from '../../components/Button';
 import type { LogSummary } from '../../domain/transfer/logSummary';
 import { useBaby } from '../../hooks/useBaby';
 import { openTab } from '../../navigation/routes';
+import { LogSummaryCard } from './LogSummaryCard';
+import { ImportFrame } from './TransferFrame';
+import { TransferHeading } from './TransferHeading';
 
 export function ImportSummary({
   summary,

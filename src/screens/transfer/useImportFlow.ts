@@ -1,4 +1,3 @@
-import { useTransferState, type TaskContext } from './useTransferState';
 import type { ErrorCode } from '../../domain/errors';
 import { readImportFiles, type ImportSelection } from '../../domain/transfer/importFile';
 import type { LogSummary } from '../../domain/transfer/logSummary';
@@ -9,6 +8,7 @@ import { useBaby } from '../../hooks/useBaby';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
 import { prepareImport, writeImport } from '../../store/transfer/importThunks';
+import { useTransferState, type TaskContext } from './useTransferState';
 
 interface ImportDraft extends ImportSelection {
   answers: ImportAnswers;

@@ -1,9 +1,9 @@
-import { describeLongestStretch } from './upcomingText';
 import { NoticeCard } from '../../components/NoticeCard';
 import { Text } from '../../components/Text';
 import type { DayEstimate } from '../../domain/upcoming/upcomingDay';
 import { useTextContext } from '../today/textContext';
 import { DayTimeline, toPlannedEntry } from '../today/timeline/DayTimeline';
+import { describeLongestStretch } from './upcomingText';
 
 export function EstimatedDay({ estimate }: { estimate: DayEstimate }) {
   const context = useTextContext();

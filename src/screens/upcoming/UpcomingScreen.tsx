@@ -1,9 +1,5 @@
 import { useState } from 'react';
 
-import { DateStrip } from './DateStrip';
-import { EstimatedDay } from './EstimatedDay';
-import { TypicalRhythm } from './TypicalRhythm';
-import { getShareText } from './upcomingText';
 import { Badge } from '../../components/Badge';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { IconButton } from '../../components/IconButton';
@@ -23,6 +19,10 @@ import { selectAverageWake, selectUpcomingDays } from '../../store/upcoming/upco
 import { StageComparison } from '../growth/StageComparison';
 import { PremiumGate } from '../premium/PremiumGate';
 import { useTextContext } from '../today/textContext';
+import { DateStrip } from './DateStrip';
+import { EstimatedDay } from './EstimatedDay';
+import { TypicalRhythm } from './TypicalRhythm';
+import { getShareText } from './upcomingText';
 
 function UpcomingDays() {
   const context = useTextContext();

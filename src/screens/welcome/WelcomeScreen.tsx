@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { CredentialsForm } from './CredentialsForm';
 import { SkyBanner } from '../../components/illustrations/SkyBanner';
 import { Column } from '../../components/Layout';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
+import { CredentialsForm } from './CredentialsForm';
 
 const FORM_HEIGHT = 500;
 const MIN_BANNER_HEIGHT = 130;

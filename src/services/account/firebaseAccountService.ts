@@ -1,9 +1,9 @@
 import { EmailAuthProvider, reauthenticateWithCredential, reload } from 'firebase/auth';
 
-import type { AccountService } from './accountService';
 import { AppError } from '../../domain/errors';
 import { callFunction, type FirebaseClient } from '../firebase/firebaseClient';
 import { rethrowAsAppError } from '../firebase/firebaseErrors';
+import type { AccountService } from './accountService';
 
 export function createFirebaseAccountService(client: FirebaseClient): AccountService {
   const { auth } = client;

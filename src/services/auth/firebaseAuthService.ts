@@ -8,11 +8,11 @@ import {
   type User,
 } from 'firebase/auth';
 
-import type { AuthService } from './authService';
 import type { SessionUser } from '../../domain/account/user';
 import { MAX_NAME_LENGTH } from '../../domain/validation';
 import type { FirebaseClient } from '../firebase/firebaseClient';
 import { rethrowAsAppError, toAppError } from '../firebase/firebaseErrors';
+import type { AuthService } from './authService';
 
 export function createFirebaseAuthService({ auth }: FirebaseClient): AuthService {
   // Auth reports a new user before `updateProfile` has stored their name.

@@ -1,9 +1,9 @@
 import { collection, doc, query, runTransaction, where } from 'firebase/firestore';
 
-import type { BabyService } from './babyService';
 import { callFunction, type FirebaseClient } from '../firebase/firebaseClient';
 import { rethrowAsAppError } from '../firebase/firebaseErrors';
 import { subscribeToDocument, subscribeToQuery } from '../firebase/serverSnapshots';
+import type { BabyService } from './babyService';
 
 export function createFirebaseBabyService(client: FirebaseClient): BabyService {
   const { firestore } = client;

@@ -1,10 +1,10 @@
 import { doc } from 'firebase/firestore';
 
-import type { BillingService } from './billingService';
 import type { Entitlement } from '../../domain/premium/entitlement';
 import type { Store } from '../../domain/premium/plans';
 import { callFunction, type FirebaseClient } from '../firebase/firebaseClient';
 import { subscribeToDocument } from '../firebase/serverSnapshots';
+import type { BillingService } from './billingService';
 
 export interface BillingServer extends Pick<BillingService, 'getEntitlement' | 'subscribeToEntitlement'> {
   getAccountToken(): Promise<string>;

@@ -1,5 +1,5 @@
-import { createBillingService } from './createBillingService';
 import { AppError } from '../../domain/errors';
+import { createBillingService } from './createBillingService';
 
 const PURCHASE = { id: '1', purchaseToken: 'signed-1' };
 const ACTIVE = { status: 'active', plan: 'm3' };

@@ -1,9 +1,9 @@
-import type { BillingServer } from './billingServer';
-import type { BillingResult, BillingService } from './billingService';
 import type { StoreBillingModule, StorePurchase } from '../../../modules/store-billing';
 import { AppError, getErrorCode, type ErrorCode } from '../../domain/errors';
 import type { Entitlement } from '../../domain/premium/entitlement';
 import { PLANS, PRODUCT_ID_BY_PLAN, type Offer, type Plan } from '../../domain/premium/plans';
+import type { BillingServer } from './billingServer';
+import type { BillingResult, BillingService } from './billingService';
 
 function rethrowAs(code: ErrorCode) {
   return (cause: unknown): never => {

@@ -1,8 +1,8 @@
+import { requireStoreBillingModule } from '../../../modules/store-billing';
+import type { FirebaseClient } from '../firebase/firebaseClient';
 import { createBillingServer } from './billingServer';
 import type { BillingService } from './billingService';
 import { createBillingService } from './createBillingService';
-import { requireStoreBillingModule } from '../../../modules/store-billing';
-import type { FirebaseClient } from '../firebase/firebaseClient';
 
 export function createStoreBillingService(
   client: FirebaseClient,

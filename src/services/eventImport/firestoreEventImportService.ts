@@ -1,6 +1,5 @@
 import { collection, documentId, getDocsFromServer, query, where, writeBatch } from 'firebase/firestore';
 
-import type { EventImportService } from './eventImportService';
 import { AppError } from '../../domain/errors';
 import type { BabyEvent } from '../../domain/events/event';
 import { SECOND_MS } from '../../domain/time/duration';
@@ -8,6 +7,7 @@ import { IMPORTED_ID_PREFIX } from '../../domain/transfer/eventKeys';
 import { toRevisionWrite } from '../events/firestoreEventService';
 import type { FirebaseClient } from '../firebase/firebaseClient';
 import { rethrowAsAppError } from '../firebase/firebaseErrors';
+import type { EventImportService } from './eventImportService';
 
 const COMMIT_TIMEOUT_MS = 30 * SECOND_MS;
 

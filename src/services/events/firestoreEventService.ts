@@ -19,12 +19,12 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 
-import type { EventCollection, EventService, RevisionBatch } from './eventService';
 import type { BabyEvent } from '../../domain/events/event';
 import { getRevisionDocumentId } from '../../domain/events/revision';
 import type { FirebaseClient } from '../firebase/firebaseClient';
 import { toAppError } from '../firebase/firebaseErrors';
 import type { Observer, Unsubscribe } from '../subscription';
+import type { EventCollection, EventService, RevisionBatch } from './eventService';
 
 function getReference(firestore: Firestore, { babyId, type }: EventCollection) {
   return collection(firestore, 'babies', babyId, type);

@@ -1,4 +1,3 @@
-import type { FirebaseClient } from './firebaseClient';
 import { createFirebaseAccountService } from '../account/firebaseAccountService';
 import { createFirebaseAuthService } from '../auth/firebaseAuthService';
 import { createFirebaseBabyService } from '../babies/firebaseBabyService';
@@ -6,6 +5,7 @@ import { createFirestoreEventImportService } from '../eventImport/firestoreEvent
 import { createFirestoreEventService } from '../events/firestoreEventService';
 import { createFirestoreProfileService } from '../profile/firestoreProfileService';
 import { createFirebaseSharingService } from '../sharing/firebaseSharingService';
+import type { FirebaseClient } from './firebaseClient';
 
 /** Creates the services that need only the Firebase SDK, and so also run in Node. */
 export function createFirebaseServices(client: FirebaseClient) {

@@ -3,8 +3,8 @@ import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';
 import { getFunctions, httpsCallable, type Functions } from 'firebase/functions';
 
-import { rethrowAsAppError } from './firebaseErrors';
 import { SECOND_MS } from '../../domain/time/duration';
+import { rethrowAsAppError } from './firebaseErrors';
 
 const CALL_TIMEOUT_MS = 60 * SECOND_MS;
 

@@ -1,16 +1,16 @@
 import * as Notifications from 'expo-notifications';
 
-import type {
-  NotificationPermissions,
-  NotificationService,
-  ScheduledNotification,
-} from './notificationService';
 import {
   NOTIFICATION_CHANNELS,
   notificationDataSchema,
   type NotificationChannel,
   type NotificationContent,
 } from '../../domain/reminders/notification';
+import type {
+  NotificationPermissions,
+  NotificationService,
+  ScheduledNotification,
+} from './notificationService';
 
 const CHANNEL_IMPORTANCE: Record<NotificationChannel, Notifications.AndroidImportance> = {
   reminders: Notifications.AndroidImportance.HIGH,

@@ -1,9 +1,9 @@
 import { doc, setDoc } from 'firebase/firestore';
 
-import type { ProfileService } from './profileService';
 import type { FirebaseClient } from '../firebase/firebaseClient';
 import { rethrowAsAppError } from '../firebase/firebaseErrors';
 import { subscribeToDocument } from '../firebase/serverSnapshots';
+import type { ProfileService } from './profileService';
 
 export function createFirestoreProfileService({ firestore }: FirebaseClient): ProfileService {
   const getReference = (userId: string) => doc(firestore, 'users', userId);

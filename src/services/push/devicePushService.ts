@@ -2,12 +2,12 @@ import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
-import { createDeviceRegistry } from './deviceRegistry';
-import { createMessageDispatcher } from './messageDispatcher';
-import type { PushService } from './pushService';
 import { notificationDataSchema } from '../../domain/reminders/notification';
 import type { FirebaseClient } from '../firebase/firebaseClient';
 import { getPermissionStatus } from '../notifications/expoNotificationService';
+import { createDeviceRegistry } from './deviceRegistry';
+import { createMessageDispatcher } from './messageDispatcher';
+import type { PushService } from './pushService';
 
 const PUSH_TASK_NAME = 'receive-push';
 

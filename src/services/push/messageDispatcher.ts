@@ -1,6 +1,6 @@
-import type { PushHandler } from './pushService';
 import type { NotificationData } from '../../domain/reminders/notification';
 import type { Unsubscribe } from '../subscription';
+import type { PushHandler } from './pushService';
 
 /** Delivers messages to the newest handler, so that an open session takes over from the headless handler. */
 export function createMessageDispatcher() {

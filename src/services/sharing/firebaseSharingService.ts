@@ -1,8 +1,8 @@
 import { collection, query, where } from 'firebase/firestore';
 
-import type { SharingService } from './sharingService';
 import { callFunction, type FirebaseClient } from '../firebase/firebaseClient';
 import { subscribeToQuery } from '../firebase/serverSnapshots';
+import type { SharingService } from './sharingService';
 
 export function createFirebaseSharingService(client: FirebaseClient): SharingService {
   const queryInvites = (babyId: string) =>

@@ -1,12 +1,12 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import { advanceCursors, INITIAL_CURSORS, type CursorUpdate, type SyncCursors } from './syncCursors';
 import { EVENT_TYPES, getEventTime, type BabyEvent } from '../../domain/events/event';
 import { isLaterRevision } from '../../domain/events/revision';
 import { DAY_MS } from '../../domain/time/duration';
 import type { EventCollection } from '../../services/events/eventService';
 import { removeBaby } from '../babies/babiesSlice';
+import { advanceCursors, INITIAL_CURSORS, type CursorUpdate, type SyncCursors } from './syncCursors';
 
 export const CACHE_DAYS = 35;
 

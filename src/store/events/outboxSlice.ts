@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { receiveRevisions } from './eventCacheSlice';
 import type { BabyEvent } from '../../domain/events/event';
 import { isLaterRevision } from '../../domain/events/revision';
 import { removeBaby } from '../babies/babiesSlice';
+import { receiveRevisions } from './eventCacheSlice';
 
 export interface OutboxEntry {
   revision: BabyEvent;

@@ -1,10 +1,10 @@
-import { getSuggestionNoticeId, selectScheduleDate } from './growthSelectors';
 import type { Baby } from '../../domain/baby/baby';
 import type { NapCountOption } from '../../domain/growth/napCount';
 import type { StageChange } from '../../domain/growth/stage';
 import { dismissNotice, updateUserSettings } from '../account/accountSlice';
 import { updateBaby } from '../babies/babyThunks';
 import type { AppThunk } from '../types';
+import { getSuggestionNoticeId, selectScheduleDate } from './growthSelectors';
 
 export function acknowledgeStageChange(baby: Baby, change: StageChange) {
   return updateUserSettings({ acknowledgedStages: { [baby.id]: change.after.minWeeks } });

@@ -1,11 +1,11 @@
-import { selectUnacknowledgedStageChange } from './growthSelectors';
-import { acknowledgeStageChange } from './growthThunks';
 import { createFakeServices } from '../../../tests/support/fakes/fakeServices';
 import { createBaby, MEMBER, parseTime, TODAY } from '../../../tests/support/fixtures';
 import { flushPromises, openTestSession } from '../../../tests/support/session';
 import { selectActiveBaby } from '../babies/babySelectors';
 import { updateBaby } from '../babies/babyThunks';
 import { setNow } from '../runtime/runtimeSlice';
+import { selectUnacknowledgedStageChange } from './growthSelectors';
+import { acknowledgeStageChange } from './growthThunks';
 
 async function openAtAge(ageWeeks, now = '12:00') {
   const services = createFakeServices({ now, babies: [createBaby({ ageWeeks })] });

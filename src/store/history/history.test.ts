@@ -1,6 +1,3 @@
-import { selectHistoryItems, selectHistoryStatus } from './historySelectors';
-import { clearOlderLogs } from './historySlice';
-import { loadOlderPage } from './historyThunks';
 import { createDiaper, createFeeding } from '../../../tests/support/careEvents';
 import { createFakeServices } from '../../../tests/support/fakes/fakeServices';
 import { createBaby, createSleep, parseTime, TODAY } from '../../../tests/support/fixtures';
@@ -13,6 +10,9 @@ import { selectOutboxEntries } from '../events/eventSelectors';
 import { applyEventChanges } from '../events/eventThunks';
 import { dequeueRevision } from '../events/outboxSlice';
 import { setNow } from '../runtime/runtimeSlice';
+import { selectHistoryItems, selectHistoryStatus } from './historySelectors';
+import { clearOlderLogs } from './historySlice';
+import { loadOlderPage } from './historyThunks';
 
 async function openHistory(events, { baby = createBaby(), filter = 'all' } = {}) {
   const services = createFakeServices({ events, babies: [baby] });

@@ -1,7 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { uniqBy } from 'es-toolkit/array';
 
-import { getOlderLogKey, mergeIntoPages, type OlderLog } from './historySlice';
 import type { Baby } from '../../domain/baby/baby';
 import { getEventTime, type BabyEvent, type SleepContent } from '../../domain/events/event';
 import type { Sleep } from '../../domain/events/sleep';
@@ -34,6 +33,7 @@ import { selectNow } from '../runtime/runtimeSlice';
 import { createBabySelector } from '../selectorCreators';
 import { selectIsOffline } from '../sync/syncSelectors';
 import type { RootState } from '../types';
+import { getOlderLogKey, mergeIntoPages, type OlderLog } from './historySlice';
 
 /** The cache's remaining days give the oldest sleeps their context, and keep loaded pages valid overnight. */
 const RECENT_DAYS = CACHE_DAYS - 4;

@@ -1,10 +1,10 @@
-import { handleHeadlessPush } from './handleHeadlessPush';
 import { createFakeServices } from '../../../tests/support/fakes/fakeServices';
 import { createBaby, createSleep, OWNER, parseTime } from '../../../tests/support/fixtures';
 import { flushPromises, openTestSession } from '../../../tests/support/session';
 import { AppError } from '../../domain/errors';
 import { toggleSleep } from '../events/sleepThunks';
 import { writeStoredUser } from '../session/sessionStorage';
+import { handleHeadlessPush } from './handleHeadlessPush';
 
 const twins = [createBaby(), createBaby({ id: 'twin', name: 'Noah' })];
 

@@ -1,10 +1,10 @@
-import { refreshPermissions } from './permissions';
-import { fetchRecentSleeps, scheduleReminders } from './reminderThunks';
-import { clearNotifications } from './signedOutCleanup';
 import type { KeyValueStorage, Services } from '../../services/services';
 import { createAppStore } from '../createAppStore';
 import { startPersistence } from '../persistence/startPersistence';
 import { readStoredUser } from '../session/sessionStorage';
+import { refreshPermissions } from './permissions';
+import { fetchRecentSleeps, scheduleReminders } from './reminderThunks';
+import { clearNotifications } from './signedOutCleanup';
 
 function createReadOnlyStorage(storage: KeyValueStorage): KeyValueStorage {
   return {

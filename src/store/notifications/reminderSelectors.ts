@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 
-import { selectCanNotify } from './notificationsSlice';
 import type { Baby } from '../../domain/baby/baby';
 import { planReminders, type Reminder } from '../../domain/reminders/reminders';
 import { createFormatters, type Formatters } from '../../i18n/formatters';
@@ -16,6 +15,7 @@ import { selectFormatOptions, selectLanguage } from '../preferences/preferenceSe
 import { selectHasFeature } from '../premium/premiumSelectors';
 import { selectPlanInput, selectSchedule } from '../schedule/scheduleSelectors';
 import type { RootState } from '../types';
+import { selectCanNotify } from './notificationsSlice';
 
 function describeReminder(
   reminder: Reminder,

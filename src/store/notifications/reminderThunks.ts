@@ -1,10 +1,10 @@
-import { selectReminders } from './reminderSelectors';
 import { getErrorCode } from '../../domain/errors';
 import { DAY_MS } from '../../domain/time/duration';
 import { selectBabies } from '../babies/babySelectors';
 import { receiveRevisions } from '../events/eventCacheSlice';
 import { setNow } from '../runtime/runtimeSlice';
 import type { AppThunk } from '../types';
+import { selectReminders } from './reminderSelectors';
 
 export function scheduleReminders(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { notifications }) =>

@@ -1,4 +1,3 @@
-import { unregisterDevice } from './unregisterDevice';
 import { createFakeServices } from '../../../tests/support/fakes/fakeServices';
 import { createBaby, createSleep, MEMBER, parseTime } from '../../../tests/support/fixtures';
 import { updateUserSettings } from '../account/accountSlice';
@@ -6,6 +5,7 @@ import { toggleSleep } from '../events/sleepThunks';
 import { updatePreferences } from '../preferences/preferencesSlice';
 import { setNow } from '../runtime/runtimeSlice';
 import { startSessions } from '../session/startSessions';
+import { unregisterDevice } from './unregisterDevice';
 
 const lastNight = createSleep('yesterday 19:50', '07:00');
 const twins = [createBaby(), createBaby({ id: 'twin', name: 'Noah' })];

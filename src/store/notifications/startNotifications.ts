@@ -1,12 +1,12 @@
-import { selectCanNotify } from './notificationsSlice';
-import { refreshPermissions } from './permissions';
-import { startReminderScheduling } from './startReminderScheduling';
 import { getI18n } from '../../i18n/i18n';
 import { combineSubscriptions, type Unsubscribe } from '../../services/subscription';
 import { observeStore } from '../observeStore';
 import { selectLanguage } from '../preferences/preferenceSelectors';
 import { selectIsOnline } from '../runtime/runtimeSlice';
 import type { RootState, SessionContext } from '../types';
+import { selectCanNotify } from './notificationsSlice';
+import { refreshPermissions } from './permissions';
+import { startReminderScheduling } from './startReminderScheduling';
 
 function startChannelNaming({ store, services }: SessionContext): Unsubscribe {
   return observeStore(store, selectLanguage, (language) => {

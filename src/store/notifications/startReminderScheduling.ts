@@ -1,8 +1,6 @@
 import { debounce } from 'es-toolkit/function';
 import { shallowEqual } from 'react-redux';
 
-import { selectNotificationPermissions } from './notificationsSlice';
-import { fetchRecentSleeps, scheduleReminders } from './reminderThunks';
 import { MINUTE_MS } from '../../domain/time/duration';
 import { combineSubscriptions, type Unsubscribe } from '../../services/subscription';
 import { selectUserSettings } from '../account/accountSelectors';
@@ -12,6 +10,8 @@ import { selectLanguage, selectUses24HourClock } from '../preferences/preference
 import { selectHasFeature } from '../premium/premiumSelectors';
 import { selectNow } from '../runtime/runtimeSlice';
 import type { RootState, SessionContext } from '../types';
+import { selectNotificationPermissions } from './notificationsSlice';
+import { fetchRecentSleeps, scheduleReminders } from './reminderThunks';
 
 /** Keeps the work out of the tap that changed the plan. */
 const DEBOUNCE_MS = 500;

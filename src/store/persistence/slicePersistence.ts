@@ -2,8 +2,8 @@ import { createAction, type Reducer } from '@reduxjs/toolkit';
 import { cloneDeep } from 'es-toolkit/object';
 import { getStoredState, persistReducer, type PersistedState } from 'redux-persist';
 
-import { DEVICE_KEY_PREFIX, getUserKeyPrefix } from './storageKeys';
 import type { KeyValueStorage } from '../../services/services';
+import { DEVICE_KEY_PREFIX, getUserKeyPrefix } from './storageKeys';
 
 /** The format of every stored row. Raising it requires a migration in `migrateState`. */
 export const STORAGE_VERSION = 1;

@@ -1,12 +1,12 @@
 import { noop } from 'es-toolkit/function';
 import { persistStore, type Persistor } from 'redux-persist';
 
-import { readEventCache, startEventCacheWriter } from './eventCacheStorage';
-import { startOutboxFallback } from './outboxFallback';
-import { rewriteSlices } from './slicePersistence';
 import type { Services } from '../../services/services';
 import { restoreEventCache } from '../events/eventCacheSlice';
 import type { AppStore } from '../types';
+import { readEventCache, startEventCacheWriter } from './eventCacheStorage';
+import { startOutboxFallback } from './outboxFallback';
+import { rewriteSlices } from './slicePersistence';
 
 function rehydrateStore(store: AppStore): Promise<Persistor> {
   return new Promise((resolve) => {

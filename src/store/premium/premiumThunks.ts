@@ -1,8 +1,8 @@
-import { receiveEntitlement } from './premiumSlice';
 import type { Plan } from '../../domain/premium/plans';
 import type { BillingResult, BillingService } from '../../services/billing/billingService';
 import { requireConnection } from '../runtime/runtimeThunks';
 import type { AppThunk } from '../types';
+import { receiveEntitlement } from './premiumSlice';
 
 export type BillingThunk = AppThunk<Promise<BillingResult['outcome']>>;
 

@@ -1,7 +1,7 @@
-import { selectEntitlement, selectHasFeature } from './premiumSelectors';
 import { createFakeServices } from '../../../tests/support/fakes/fakeServices';
 import { createBaby, parseTime } from '../../../tests/support/fixtures';
 import { flushPromises, openTestSession } from '../../../tests/support/session';
+import { selectEntitlement, selectHasFeature } from './premiumSelectors';
 
 const hasPremium = ({ store }, baby = createBaby()) => selectHasFeature(store.getState(), baby, 'upcoming');
 

@@ -1,5 +1,3 @@
-import { selectEntitlement } from './premiumSelectors';
-import { receiveEntitlement, recordFailedCheck } from './premiumSlice';
 import type { Entitlement } from '../../domain/premium/entitlement';
 import { HOUR_MS } from '../../domain/time/duration';
 import { combineSubscriptions, type Unsubscribe } from '../../services/subscription';
@@ -7,6 +5,8 @@ import { observeStore } from '../observeStore';
 import { selectIsOnline, selectNow } from '../runtime/runtimeSlice';
 import { subscribeWithRetry } from '../sync/retry';
 import type { AppStore, RootState, SessionContext } from '../types';
+import { selectEntitlement } from './premiumSelectors';
+import { receiveEntitlement, recordFailedCheck } from './premiumSlice';
 
 const selectHourIndex = (state: RootState) => Math.floor(selectNow(state) / HOUR_MS);
 

@@ -1,10 +1,10 @@
-import { startSessions } from './startSessions';
 import { createFakeServices } from '../../../tests/support/fakes/fakeServices';
 import { createBaby, createEvent, MEMBER, OWNER, parseTime } from '../../../tests/support/fixtures';
 import { flushPromises } from '../../../tests/support/session';
 import { selectBabies, selectHasNoBaby } from '../babies/babySelectors';
 import { selectDiapers } from '../events/eventSelectors';
 import { applyEventChanges } from '../events/eventThunks';
+import { startSessions } from './startSessions';
 
 const baby = createBaby();
 const diaper = { type: 'diaper', time: parseTime('11:00'), kind: 'wet', note: null };

@@ -1,11 +1,11 @@
 import { noop } from 'es-toolkit/function';
 
-import { openSession, type Session } from './openSession';
-import { readStoredUser, removeUserData, writeStoredUser } from './sessionStorage';
 import type { SessionUser } from '../../domain/account/user';
 import type { Services } from '../../services/services';
 import { selectOutboxEntries } from '../events/eventSelectors';
 import { selectHasStorageFailure } from '../runtime/runtimeSlice';
+import { openSession, type Session } from './openSession';
+import { readStoredUser, removeUserData, writeStoredUser } from './sessionStorage';
 
 /**
  * Reports a new session whenever the signed-in user changes, and returns a function that ends the last one.

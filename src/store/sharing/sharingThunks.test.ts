@@ -1,9 +1,9 @@
-import { leaveBaby } from './sharingThunks';
 import { createFakeServices } from '../../../tests/support/fakes/fakeServices';
 import { MEMBER } from '../../../tests/support/fixtures';
 import { flushPromises, openTestSession } from '../../../tests/support/session';
 import { AppError } from '../../domain/errors';
 import { selectRevokedBabyNames } from '../babies/babySelectors';
+import { leaveBaby } from './sharingThunks';
 
 async function openMemberSession() {
   const services = createFakeServices({ user: MEMBER });

@@ -1,4 +1,3 @@
-import { fetchLog, type TransferOptions } from './fetchLog';
 import type { Baby } from '../../domain/baby/baby';
 import { getLiveEvents } from '../../domain/transfer/eventLog';
 import { createExportCsv, getExportFileName } from '../../domain/transfer/exportCsv';
@@ -6,6 +5,7 @@ import { summarizeEvents, type LogSummary } from '../../domain/transfer/logSumma
 import { ALL_TIME } from '../../domain/transfer/planImport';
 import type { CsvFile } from '../../services/files/fileService';
 import type { AppThunk } from '../types';
+import { fetchLog, type TransferOptions } from './fetchLog';
 
 export interface LogExport {
   file: CsvFile;

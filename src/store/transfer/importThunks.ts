@@ -1,6 +1,5 @@
 import { chunk } from 'es-toolkit/array';
 
-import { fetchLog, throwIfAborted, type TransferOptions } from './fetchLog';
 import type { Baby } from '../../domain/baby/baby';
 import { EVENT_TYPES, type BabyEvent } from '../../domain/events/event';
 import type { ParsedImport } from '../../domain/transfer/parseTables';
@@ -9,6 +8,7 @@ import { retryRead } from '../retryRead';
 import { selectUserId } from '../runtime/runtimeSlice';
 import { requireConnection } from '../runtime/runtimeThunks';
 import type { AppThunk } from '../types';
+import { fetchLog, throwIfAborted, type TransferOptions } from './fetchLog';
 
 /** The SDK applies a batch to its local cache in one task, so a small batch keeps the UI responsive. */
 const BATCH_SIZE = 50;

@@ -1,11 +1,11 @@
-import { prepareExport } from './exportThunks';
-import { prepareImport, writeImport } from './importThunks';
 import { createFakeServices } from '../../../tests/support/fakes/fakeServices';
 import { createBaby, createEvent, createSleep, parseTime } from '../../../tests/support/fixtures';
 import { generateHuckleberryCsv, parseContents, parseCsv } from '../../../tests/support/importFiles';
 import { flushPromises, openTestSession } from '../../../tests/support/session';
 import { AppError } from '../../domain/errors';
 import { applyEventChanges } from '../events/eventThunks';
+import { prepareExport } from './exportThunks';
+import { prepareImport, writeImport } from './importThunks';
 
 const baby = createBaby();
 const DIAPER = { type: 'diaper', time: parseTime('08:00'), kind: 'wet', note: null };

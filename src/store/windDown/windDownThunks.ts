@@ -1,8 +1,8 @@
-import { setWindDownProgress } from './windDownSlice';
 import type { Baby } from '../../domain/baby/baby';
 import { selectSleeps } from '../events/eventSelectors';
 import { selectNow } from '../runtime/runtimeSlice';
 import type { AppThunk } from '../types';
+import { setWindDownProgress } from './windDownSlice';
 
 export function setCheckedStepIds(baby: Baby, checkedStepIds: string[]): AppThunk {
   return (dispatch, getState) => {

@@ -1,7 +1,7 @@
-import type { FakeContext } from './fakeServices';
 import { TEST_PASSWORD } from '../../../dev/seed/testLogins';
 import { AppError } from '../../../src/domain/errors';
 import type { AccountService } from '../../../src/services/account/accountService';
+import type { FakeContext } from './fakeServices';
 
 export function createFakeAccountService({ server, getUserId }: FakeContext): AccountService {
   return {

@@ -1,8 +1,8 @@
-import type { FakeContext } from './fakeServices';
 import { buildEntitlement, type Subscription } from '../../../src/domain/premium/entitlement';
 import { MONTH_COUNT_BY_PLAN, type Offer } from '../../../src/domain/premium/plans';
 import { DAY_MS } from '../../../src/domain/time/duration';
 import type { BillingService } from '../../../src/services/billing/billingService';
+import type { FakeContext } from './fakeServices';
 
 const OFFERS: Offer[] = [
   { plan: 'm12', displayPrice: '£49.99', price: 49.99, currencyCode: 'GBP' },

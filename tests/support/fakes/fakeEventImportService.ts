@@ -1,6 +1,6 @@
-import type { FakeContext } from './fakeServices';
 import { IMPORTED_ID_PREFIX } from '../../../src/domain/transfer/eventKeys';
 import type { EventImportService } from '../../../src/services/eventImport/eventImportService';
+import type { FakeContext } from './fakeServices';
 
 export function createFakeEventImportService({ server }: FakeContext): EventImportService {
   return {

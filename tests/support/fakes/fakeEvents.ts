@@ -1,6 +1,6 @@
-import type { FakeServer } from './fakeServer';
 import { compareEvents, getEventTime, type BabyEvent } from '../../../src/domain/events/event';
 import type { EventCollection, EventService } from '../../../src/services/events/eventService';
+import type { FakeServer } from './fakeServer';
 
 /** Accepts every write and ignores cursors. `tests/sync/simulatedDatabase.ts` models both. */
 export function createFakeEvents(server: FakeServer): EventService {

@@ -1,6 +1,6 @@
-import type { FakeContext } from './fakeServices';
 import type { ImportFile } from '../../../src/domain/transfer/importFile';
 import type { CsvFile } from '../../../src/services/files/fileService';
+import type { FakeContext } from './fakeServices';
 
 export function createFakeFileService(_context: FakeContext) {
   const files = {

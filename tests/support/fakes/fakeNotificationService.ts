@@ -1,10 +1,10 @@
-import type { FakeContext } from './fakeServices';
 import { NOTIFICATION_CHANNELS, type NotificationData } from '../../../src/domain/reminders/notification';
 import type {
   NotificationPermissions,
   NotificationService,
   ScheduledNotification,
 } from '../../../src/services/notifications/notificationService';
+import type { FakeContext } from './fakeServices';
 
 interface SystemState extends NotificationPermissions {
   /** What the user chooses in the permission prompt. */

@@ -1,6 +1,6 @@
-import type { FakeContext } from './fakeServices';
 import { createMessageDispatcher } from '../../../src/services/push/messageDispatcher';
 import type { PushService } from '../../../src/services/push/pushService';
+import type { FakeContext } from './fakeServices';
 
 export function createFakePushService({ getUserId }: FakeContext) {
   const { addHandler, dispatchMessage } = createMessageDispatcher();

@@ -1,9 +1,9 @@
-import { createFakeAccountService } from './fakeAccountService';
 import type { SessionUser } from '../../../src/domain/account/user';
 import type { Baby } from '../../../src/domain/baby/baby';
 import type { BabyEvent } from '../../../src/domain/events/event';
 import type { DeviceLocale } from '../../../src/services/device/deviceService';
 import { createBaby, MEMBER, OWNER, parseTime } from '../fixtures';
+import { createFakeAccountService } from './fakeAccountService';
 import { createFakeAuth } from './fakeAuth';
 import { createFakeBillingService } from './fakeBillingService';
 import { createFakeEventImportService } from './fakeEventImportService';

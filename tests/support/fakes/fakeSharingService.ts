@@ -1,9 +1,9 @@
-import type { FakeContext } from './fakeServices';
 import { AppError } from '../../../src/domain/errors';
 import { INVITE_CODE_ALPHABET, INVITE_VALIDITY_DAYS, type Invite } from '../../../src/domain/sharing/invite';
 import { DAY_MS } from '../../../src/domain/time/duration';
 import type { MemberKey, SharingService } from '../../../src/services/sharing/sharingService';
 import { createBaby } from '../fixtures';
+import type { FakeContext } from './fakeServices';
 
 /** Issues the codes K7MQ42, K7MQ43 and so on. */
 export function createFakeSharingService({ server, auth, clock, getUserId }: FakeContext): SharingService {

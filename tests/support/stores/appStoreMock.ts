@@ -1,8 +1,8 @@
 import { randomInt, verify } from 'node:crypto';
 
+import { createAppStoreClient } from '../../../functions/src/billing/appStoreClient';
 import { createAppleSigner, createKeyPair } from './appleSigner';
 import { startMockServer } from './mockServer';
-import { createAppStoreClient } from '../../../functions/src/billing/appStoreClient';
 
 const APP = { bundleId: 'app.naptide', appAppleId: 1234 };
 const NOT_FOUND = { errorCode: 4040010, errorMessage: 'Transaction id not found.' };

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { auth } from '@googleapis/androidpublisher';
 
-import { startMockServer } from './mockServer';
 import { createPlayStoreClient } from '../../../functions/src/billing/playStoreClient';
+import { startMockServer } from './mockServer';
 
 const PURCHASES_PATH = '/androidpublisher/v3/applications/app.naptide/purchases';
 const ACCESS_TOKEN = 'test-access-token';

@@ -1,9 +1,9 @@
-import { createDiaper, createFeeding, createNursing, createSleep, getDiaperKind } from './contents';
-import type { Child, Layout } from './layout';
 import type { EventContent } from '../../events/event';
 import { getMinutesBetween } from '../../time/duration';
 import type { RowReader, RowText } from '../rowReader';
 import { RowError } from '../skippedRow';
+import { createDiaper, createFeeding, createNursing, createSleep, getDiaperKind } from './contents';
+import type { Child, Layout } from './layout';
 
 function getChild(row: RowText): Child {
   const name = `${row.getText('childfirstname')} ${row.getText('childlastname')}`.trim();

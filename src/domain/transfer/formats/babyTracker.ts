@@ -1,3 +1,8 @@
+import type { EventContent } from '../../events/event';
+import type { VolumeUnit } from '../../events/volume';
+import { addMinutes } from '../../time/duration';
+import type { RowReader } from '../rowReader';
+import { RowError } from '../skippedRow';
 import {
   createDiaper,
   createFeeding,
@@ -7,11 +12,6 @@ import {
   type NursingSide,
 } from './contents';
 import type { Layout } from './layout';
-import type { EventContent } from '../../events/event';
-import type { VolumeUnit } from '../../events/volume';
-import { addMinutes } from '../../time/duration';
-import type { RowReader } from '../rowReader';
-import { RowError } from '../skippedRow';
 
 const LEFT = { kind: 'breastLeft', name: 'left', column: 'leftduration' } as const;
 const RIGHT = { kind: 'breastRight', name: 'right', column: 'rightduration' } as const;

@@ -1,10 +1,10 @@
+import type { ColumnIndexes } from '../rowReader';
 import { BABY_BUDDY_LAYOUTS } from './babyBuddy';
 import { BABY_TRACKER_LAYOUTS } from './babyTracker';
 import { GLOW_LAYOUTS } from './glow';
 import { HUCKLEBERRY_LAYOUT } from './huckleberry';
 import type { Layout } from './layout';
 import { NAPTIDE_LAYOUT } from './naptide';
-import type { ColumnIndexes } from '../rowReader';
 
 const LAYOUTS = [
   NAPTIDE_LAYOUT,

@@ -1,3 +1,6 @@
+import type { EventContent } from '../../events/event';
+import type { RowReader } from '../rowReader';
+import { RowError } from '../skippedRow';
 import {
   createDiaper,
   createFeeding,
@@ -7,9 +10,6 @@ import {
   type NursingSide,
 } from './contents';
 import type { Layout } from './layout';
-import type { EventContent } from '../../events/event';
-import type { RowReader } from '../rowReader';
-import { RowError } from '../skippedRow';
 
 /** 01:05, or with a side, 00:07R */
 const DURATION = /^(\d+):(\d\d)(?::\d\d)?\s?([lr])?$/;

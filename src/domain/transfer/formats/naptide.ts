@@ -1,8 +1,8 @@
-import { createDiaper, createFeeding } from './contents';
-import type { Layout } from './layout';
 import { DIAPER_KINDS, EVENT_TYPES, FEEDING_KINDS, SLEEP_KINDS, type EventContent } from '../../events/event';
 import { unescapeFormulas } from '../formulaEscape';
 import type { RowReader } from '../rowReader';
+import { createDiaper, createFeeding } from './contents';
+import type { Layout } from './layout';
 
 function readEvent(row: RowReader): EventContent {
   const type = row.readChoice('type', EVENT_TYPES);

@@ -2,13 +2,13 @@ import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
-import { useChartColors } from './useChartColors';
 import { Row } from '../../../components/Layout';
 import { Text, type TextProps } from '../../../components/Text';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import type { DayInsights } from '../../../domain/insights/dayInsights';
 import type { CalendarDate } from '../../../domain/time/calendar';
 import { FIXED_LAYOUT_FONT_SCALE, fontFamilies, spacing } from '../../../theme/tokens';
+import { useChartColors } from './useChartColors';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
 

@@ -1,8 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AxisLabel, DayTarget, type ChartProps } from './ChartParts';
-import { useChartColors } from './useChartColors';
-import { useDateLabels } from './useDateLabels';
 import { Row } from '../../../components/Layout';
 import type { SleepSegment } from '../../../domain/insights/dayInsights';
 import { WEEK_DAY_COUNT } from '../../../domain/insights/insights';
@@ -10,6 +7,9 @@ import { DAY_MINUTES } from '../../../domain/time/duration';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTheme } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
+import { AxisLabel, DayTarget, type ChartProps } from './ChartParts';
+import { useChartColors } from './useChartColors';
+import { useDateLabels } from './useDateLabels';
 
 /** Each label is centered in its third of the day. */
 const AXIS_HOURS = [4, 12, 20];

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AxisLabel, DayTarget, type ChartProps } from './ChartParts';
-import { useChartColors } from './useChartColors';
-import { useDateLabels } from './useDateLabels';
 import { Row } from '../../../components/Layout';
 import type { DayInsights } from '../../../domain/insights/dayInsights';
 import { WEEK_DAY_COUNT } from '../../../domain/insights/insights';
 import { spacing } from '../../../theme/tokens';
+import { AxisLabel, DayTarget, type ChartProps } from './ChartParts';
+import { useChartColors } from './useChartColors';
+import { useDateLabels } from './useDateLabels';
 
 const PLOT_HEIGHT = 144;
 const LABEL_HEIGHT = 20;

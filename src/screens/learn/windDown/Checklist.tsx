@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getStepName } from './stepName';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { ItemText } from '../../../components/ItemText';
@@ -20,6 +19,7 @@ import { useTheme } from '../../../theme/theme';
 import { radii, spacing } from '../../../theme/tokens';
 import { ArticleRow } from '../ArticleRow';
 import { SkyCard } from '../SkyCard';
+import { getStepName } from './stepName';
 
 function ProgressCard({ checkedCount, stepCount }: { checkedCount: number; stepCount: number }) {
   const { t } = useTranslation();

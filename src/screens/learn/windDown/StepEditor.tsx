@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getStepName } from './stepName';
-import { StepSheet } from './StepSheet';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
@@ -24,6 +22,8 @@ import { useBaby } from '../../../hooks/useBaby';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { setWindDownSteps } from '../../../store/windDown/windDownSlice';
+import { getStepName } from './stepName';
+import { StepSheet } from './StepSheet';
 
 interface StepRowProps {
   name: string;

@@ -1,6 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ARC_BOX, DayArc, type DayArcProps } from './DayArc';
 import { Icon } from '../../../components/Icon';
 import { Moon } from '../../../components/illustrations/Moon';
 import { NightSky } from '../../../components/illustrations/NightSky';
@@ -10,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useTheme } from '../../../theme/theme';
 import { FIXED_LAYOUT_FONT_SCALE, radii, sizes, spacing, typography } from '../../../theme/tokens';
+import { ARC_BOX, DayArc, type DayArcProps } from './DayArc';
 
 /** The room for the headline between the arc's sides, in `ARC_BOX` units. */
 const HEADLINE_WIDTH = 224;

@@ -1,7 +1,3 @@
-import { forgottenTimerNotice, lastWakeNotice, morningWakeNotice, unloggedSleepNotice } from './logNotices';
-import { longNapNotice, overdueNapNotice } from './napNotices';
-import type { Notice } from './notice';
-import { timeZoneNotice } from './timeZoneNotice';
 import { useBaby, useBabySelector } from '../../../hooks/useBaby';
 import { feedingGuidanceNotice } from '../../advice/feedingGuidanceNotice';
 import { growthNotices } from '../../growth/growthNotices';
@@ -9,6 +5,10 @@ import { articleNotices } from '../../learn/articleNotices';
 import { reminderNotices } from '../../notifications/reminderNotices';
 import { personalizationNotices } from '../../personalization/personalizationNotices';
 import { syncNotices } from '../../sync/syncNotices';
+import { forgottenTimerNotice, lastWakeNotice, morningWakeNotice, unloggedSleepNotice } from './logNotices';
+import { longNapNotice, overdueNapNotice } from './napNotices';
+import type { Notice } from './notice';
+import { timeZoneNotice } from './timeZoneNotice';
 
 /** Most urgent first. */
 const NOTICES: Notice[] = [

@@ -2,11 +2,11 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PlannedSleepRow } from './PlannedSleepRow';
 import { TimelineGap } from '../../../components/timeline/TimelineGap';
 import type { PlannedSleep } from '../../../domain/schedule/plan';
 import { getMinutesBetween, type Interval } from '../../../domain/time/duration';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { PlannedSleepRow } from './PlannedSleepRow';
 
 export interface TimelineEntry extends Interval {
   key: string;

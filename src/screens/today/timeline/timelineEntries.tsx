@@ -1,9 +1,9 @@
-import { toPlannedEntry, type TimelineEntry } from './DayTimeline';
-import { LoggedSleepRow, MorningWakeRow, UnloggedNapRow } from './LoggedRows';
 import type { Sleep } from '../../../domain/events/sleep';
 import type { DayPlan, PastNap } from '../../../domain/schedule/plan';
 import type { Schedule } from '../../../domain/schedule/schedule';
 import { floorToMinute } from '../../../domain/time/duration';
+import { toPlannedEntry, type TimelineEntry } from './DayTimeline';
+import { LoggedSleepRow, MorningWakeRow, UnloggedNapRow } from './LoggedRows';
 
 function toLoggedEntry(sleep: Sleep, nap?: PastNap): TimelineEntry {
   return {

@@ -157,7 +157,7 @@ describe('connection', () => {
     expect(resetConnection).toHaveBeenCalledTimes(3);
   });
 
-  it('is reset once during a slow write', async () => {
+  it('is reset at doubling intervals during a slow write', async () => {
     const { ownerPhone, database, advanceTime } = await createFamily();
     const resetConnection = spyOnResets(ownerPhone);
     database.delays.commitMs = 90 * SECOND_MS;
@@ -165,7 +165,7 @@ describe('connection', () => {
     await ownerPhone.logEvent(createDiaper('12:00'));
     await advanceTime(90 * SECOND_MS);
 
-    expect(resetConnection).toHaveBeenCalledTimes(1);
+    expect(resetConnection).toHaveBeenCalledTimes(2);
   });
 
   it.each([

@@ -57,6 +57,14 @@ function startReconnection({ store, services }: SessionContext): Unsubscribe {
   let interval: ReturnType<typeof setInterval> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  /** Replaces a stream that died silently. `delayMs` doubles, so that a slow upload can finish. */
+  function scheduleReset(delayMs: number) {
+    timer = setTimeout(() => {
+      resetConnection();
+      scheduleReset(2 * delayMs);
+    }, delayMs);
+  }
+
   return combineSubscriptions([
     observeStore(store, selectIsOnline, (isOnline) => {
       if (isOnline && !wasOnline) resetConnection();
@@ -69,10 +77,9 @@ function startReconnection({ store, services }: SessionContext): Unsubscribe {
       clearInterval(interval);
       if (isUnreachable) interval = setInterval(resetConnection, RESET_INTERVAL_MS);
     }),
-    // One reset exposes a connection that died silently. Repeated ones would keep restarting a slow upload.
     observeStore(store, selectIsOutboxStalled, (isStalled) => {
       clearTimeout(timer);
-      if (isStalled) timer = setTimeout(resetConnection, RESET_INTERVAL_MS);
+      if (isStalled) scheduleReset(RESET_INTERVAL_MS);
     }),
     () => clearInterval(interval),
     () => clearTimeout(timer),

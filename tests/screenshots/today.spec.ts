@@ -8,6 +8,7 @@ import {
   getTimeToday,
   openFamily,
   pressButton,
+  pressTab,
   type FamilyOptions,
 } from '../support/browser';
 import { captureScreen } from '../support/screenshot';
@@ -22,6 +23,10 @@ const STATES: Record<string, FamilyOptions> = {
   overdue: { now: getTimeToday('14:25'), events: morning },
   'bedtime-next': { now: getTimeToday('18:20'), sampleDays: 2 },
   'extra-nap': { now: getTimeToday('15:30'), events: [createLastNight(), ...shortNaps] },
+  'evening-nap': {
+    now: getTimeToday('18:20'),
+    events: [...morning, createSleepToday('14:50', '15:55'), createSleepToday('18:05', null)],
+  },
   night: { now: getTimeToday('22:14'), sampleDays: 2 },
   'night-waking': { now: getTimeToday('02:12'), events: [createLastNight('02:00')] },
   'up-for-the-day': { now: getTimeToday('06:15'), events: [createLastNight('04:30')] },
@@ -50,6 +55,15 @@ test('today: plan', async ({ page }) => {
   await seedBaby(owner, { name: longName, birthDate: baby.birthDate, createdAt: baby.createdAt + 1 });
   await pressButton(page, /^Mila/);
   await captureScreen(page, 'today-switcher');
+  await page.getByRole('radio', { name: longName }).click();
+  await captureScreen(page, 'today-twins');
+
+  await pressTab(page, 'Insights');
+  await captureScreen(page, 'insights-twins');
+  await pressTab(page, 'History');
+  await captureScreen(page, 'history-twins');
+
+  await pressButton(page, /^History/);
   await pressButton(page, 'Add a baby');
   await captureScreen(page, 'add-baby');
 });

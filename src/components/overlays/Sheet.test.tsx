@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { pressButton, renderApp, typeText } from '../../../tests/support/renderApp';
 
@@ -8,6 +9,14 @@ it('hides the screen behind it from screen readers', async () => {
   await pressButton('Add sleep');
 
   expect(screen.queryByRole('button', { name: /^Start sleep/ })).toBeNull();
+});
+
+it('announces its title to screen readers', async () => {
+  await renderApp();
+
+  await pressButton('Diaper');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Log a diaper');
 });
 
 it('closes on the hardware back button', async () => {

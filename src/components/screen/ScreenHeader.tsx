@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { Fragment, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,18 +8,24 @@ import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 
-interface HeaderProps {
+export interface HeaderProps {
   title: string;
   trailing?: ReactNode;
 }
 
+interface TabHeaderProps extends HeaderProps {
+  TitleWrapper?: ComponentType<PropsWithChildren>;
+}
+
 /** The large title of a tab. */
-export function TabHeader({ title, trailing }: HeaderProps) {
+export function TabHeader({ title, trailing, TitleWrapper = Fragment }: TabHeaderProps) {
   return (
     <Row canWrap gap="sm" justify="space-between" style={styles.tabHeader}>
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
+      <TitleWrapper>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+      </TitleWrapper>
       {trailing}
     </Row>
   );

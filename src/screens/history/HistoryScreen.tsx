@@ -3,11 +3,11 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/screen/Screen';
-import { TabHeader } from '../../components/screen/ScreenHeader';
 import type { HistoryFilter } from '../../domain/history/historyItems';
 import { useBaby } from '../../hooks/useBaby';
 import { useAppDispatch } from '../../hooks/useStore';
 import { clearOlderLogs } from '../../store/history/historySlice';
+import { BabyTabHeader } from '../babySwitcher/BabyTabHeader';
 import { SyncChip } from '../sync/SyncChip';
 import { FilterChips } from './FilterChips';
 import { HistoryList } from './HistoryList';
@@ -26,7 +26,7 @@ export function HistoryScreen() {
       isScrollable={false}
       header={
         <>
-          <TabHeader title={t('common.tabs.History')} trailing={<SyncChip />} />
+          <BabyTabHeader title={t('common.tabs.History')} trailing={<SyncChip />} />
           <FilterChips value={filter} onChange={setFilter} />
         </>
       }

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createDiaper, createFeeding } from '../../../tests/support/careEvents';
+import { createFakeServices } from '../../../tests/support/fakes/fakeServices';
 import { createBaby, createSleep } from '../../../tests/support/fixtures';
 import { advanceTo, pressButton, pressControl, renderApp } from '../../../tests/support/renderApp';
 
@@ -143,4 +144,16 @@ it('agrees with Today and History on the same log', async () => {
   expect(await screen.findByLabelText('Friday 8 January')).toHaveTextContent(
     /14 h 17 mOn target.*Naps2 · 2 h 37 m.*Feedings2Diapers1/,
   );
+});
+
+it('stops loading when the phone has a network but the server does not answer', async () => {
+  const services = createFakeServices();
+  services.events.fetchInitial = () => new Promise(() => {});
+  services.events.subscribeToConnection = (_userId, observer) =>
+    services.server.subscribeToValue(() => false, observer);
+  await renderApp(services);
+
+  await pressControl('tab', 'Insights');
+
+  expect(await screen.findByText(/^Connect once/, {}, { timeout: 15_000 })).toBeVisible();
 });

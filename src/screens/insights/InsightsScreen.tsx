@@ -4,17 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/screen/Screen';
-import { TabHeader } from '../../components/screen/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
 import { MONTH_DAY_COUNT, WEEK_DAY_COUNT, type Insights } from '../../domain/insights/insights';
 import type { CalendarDate } from '../../domain/time/calendar';
 import { useBaby, useBabySelector } from '../../hooks/useBaby';
 import { useHasFeature } from '../../hooks/useHasFeature';
-import { useAppSelector } from '../../hooks/useStore';
+import { useIsLogLoading } from '../../hooks/useIsLogLoading';
 import { openTab } from '../../navigation/routes';
 import { selectIsLogLoaded } from '../../store/events/eventSelectors';
-import { selectIsOnline } from '../../store/runtime/runtimeSlice';
+import { BabyTabHeader } from '../babySwitcher/BabyTabHeader';
 import { LockedState } from '../premium/LockedState';
 import { CareAverages, SleepAverages } from './AverageCards';
 import { DaySheet } from './DaySheet';
@@ -42,11 +41,11 @@ const Cards = memo(function Cards({ insights, onSelectDate }: CardsProps) {
 function PeriodInsights({ dayCount }: { dayCount: number }) {
   const { t } = useTranslation();
   const isLogLoaded = useBabySelector(selectIsLogLoaded);
-  const isOnline = useAppSelector(selectIsOnline);
+  const isLoading = useIsLogLoading();
   const insights = useInsights(dayCount);
   const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
 
-  if (!isLogLoaded && isOnline) return <Skeleton heights={[300, 92, 92, 200]} />;
+  if (isLoading) return <Skeleton heights={[300, 92, 92, 200]} />;
   if (!insights) {
     const action = { label: t('insights.empty.action'), onPress: () => openTab('Today') };
     return isLogLoaded ? (
@@ -96,7 +95,7 @@ export function InsightsScreen() {
     </View>
   );
   return (
-    <Screen header={<TabHeader title={t('common.tabs.Insights')} trailing={periodControl} />}>
+    <Screen header={<BabyTabHeader title={t('common.tabs.Insights')} trailing={periodControl} />}>
       {dayCount === MONTH_DAY_COUNT && !hasMonthlyInsights ? (
         <LockedState feature="monthlyInsights" />
       ) : (

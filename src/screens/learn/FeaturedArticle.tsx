@@ -12,7 +12,7 @@ import { useBaby } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { getCurrentHeadline } from './articleText';
-import { SkyCard } from './SkyCard';
+import { MoonCard } from './MoonCard';
 import { useArticleBody } from './useArticleBodies';
 import { useIsArticleLocked } from './useIsArticleLocked';
 
@@ -26,7 +26,7 @@ export function FeaturedArticle({ article, age }: { article: Article; age: Age }
   const readLabel = body ? t('learn.readingTime', { minutes: getReadingMinutes(body) }) : t('learn.read');
   return (
     <Touchable onPress={() => navigation.navigate('Article', { articleId: article.id })}>
-      <SkyCard>
+      <MoonCard>
         <Row>
           <Badge tone="notice" label={`${name} · ${formatAge(age)}`} />
         </Row>
@@ -40,7 +40,7 @@ export function FeaturedArticle({ article, age }: { article: Article; age: Age }
           </Text>
           <Icon name={isLocked ? 'lock-outline' : 'arrow-right'} size={18} color="accent" />
         </Row>
-      </SkyCard>
+      </MoonCard>
     </Touchable>
   );
 }

@@ -44,6 +44,14 @@ describe('development', () => {
 describe('the notice on Today', () => {
   const morning = { now: '07:30', events: [createSleep('yesterday 19:30', '07:00')] };
 
+  it('is hidden at night', async () => {
+    await renderApp({ now: '02:10', events: [createSleep('yesterday 19:30', '02:00')] });
+
+    await screen.findByText('Sleep, last 24 h');
+
+    expect(screen.queryByText(/likely now/)).toBeNull();
+  });
+
   it('goes away once the article is read', async () => {
     await renderApp(morning);
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/screen/Screen';
-import { TabHeader } from '../../components/screen/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { BabyTabHeader } from '../babySwitcher/BabyTabHeader';
 import { DevelopmentSection } from './DevelopmentSection';
 import { KnowledgeSection } from './KnowledgeSection';
 
@@ -13,7 +13,7 @@ export function LearnScreen() {
   const { t } = useTranslation();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('development');
   return (
-    <Screen header={<TabHeader title={t('common.tabs.Learn')} />}>
+    <Screen header={<BabyTabHeader title={t('common.tabs.Learn')} />}>
       <SegmentedControl
         label={t('learn.section.label')}
         options={SECTIONS.map((value) => ({ value, label: t(`learn.section.${value}`) }))}

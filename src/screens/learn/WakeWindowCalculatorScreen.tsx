@@ -15,7 +15,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { AgePicker } from './AgePicker';
 import { ArticleRow } from './ArticleRow';
-import { SkyCard } from './SkyCard';
+import { MoonCard } from './MoonCard';
 import { useBabyAge } from './useBabyAge';
 
 function WindowList({ rule }: { rule: AgeRule }) {
@@ -54,7 +54,7 @@ export function WakeWindowCalculatorScreen() {
   const rule = getAgeRule(weeks);
   return (
     <Screen header={<StackHeader title={t('learn.calculator.title')} />}>
-      <SkyCard hasMoon={false}>
+      <MoonCard hasMoon={false}>
         <Text variant="overline" color="accent" align="center">
           {t('learn.calculator.result')}
         </Text>
@@ -68,7 +68,7 @@ export function WakeWindowCalculatorScreen() {
             max: rule.totalSleepMaxH,
           })}
         </Text>
-      </SkyCard>
+      </MoonCard>
       <AgePicker weeks={weeks} babyWeeks={babyWeeks} onChange={setWeeks} />
       {!isNewbornRule(rule) && <WindowList rule={rule} />}
       <Text variant="caption" color="textSecondary">

@@ -12,6 +12,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { dismissNotice, selectIsNoticeDismissed } from '../../store/account/accountSlice';
 import { selectToday } from '../../store/babies/babySelectors';
 import { selectHasFeature } from '../../store/premium/premiumSelectors';
+import { selectIsNight } from '../../store/schedule/scheduleSelectors';
 import type { RootState } from '../../store/types';
 import { defineNotice, type Notice } from '../today/notices/notice';
 import { ARTICLE_APPEARANCE } from './articleAppearance';
@@ -48,4 +49,10 @@ function ArticleCard({ subject: article }: { subject: Article }) {
   );
 }
 
-export const articleNotices: Notice[] = [defineNotice(selectUnreadArticle, ArticleCard)];
+/** Hidden at night, when it would push the last feeding and diaper out of view. */
+export const articleNotices: Notice[] = [
+  defineNotice(
+    (state, baby) => (selectIsNight(state, baby) ? null : selectUnreadArticle(state, baby)),
+    ArticleCard,
+  ),
+];

@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/overlays/Sheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { EVENT_TYPES } from '../../domain/events/event';
+import { useBaby } from '../../hooks/useBaby';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useHasSeveralBabies } from '../../hooks/useHasSeveralBabies';
 import { DiaperForm } from './DiaperForm';
 import { FeedingForm } from './FeedingForm';
 import type { LogRequest } from './logRequest';
 import { NightWakingForm } from './NightWakingForm';
 import { SheetControlsContext } from './sheetControls';
 import { SleepForm } from './SleepForm';
+import { joinDetails } from './useEventText';
 
 interface LogSheetProps {
   request: LogRequest;
@@ -34,9 +37,12 @@ function RequestedForm({ request }: { request: LogRequest }) {
 export function LogSheet({ request, onRequestChange }: LogSheetProps) {
   const { t } = useTranslation();
   const confirmDiscard = useDiscardConfirmation();
+  const { name } = useBaby();
+  const hasSeveralBabies = useHasSeveralBabies();
   const [isDirty, setIsDirty] = useState(false);
   const isClosingRef = useRef(false);
   const isNewEvent = request.type !== 'nightWaking' && !request.event;
+  const title = isNewEvent ? t(`log.addTitle.${request.type}`) : t(`log.editTitle.${request.type}`);
 
   function closeSheet() {
     isClosingRef.current = true;
@@ -59,7 +65,7 @@ export function LogSheet({ request, onRequestChange }: LogSheetProps) {
 
   return (
     <Sheet
-      title={isNewEvent ? t(`log.addTitle.${request.type}`) : t(`log.editTitle.${request.type}`)}
+      title={joinDetails(title, hasSeveralBabies && name)}
       canSwipeToClose={!isDirty}
       onRequestClose={() => discardForm(closeSheet)}
     >

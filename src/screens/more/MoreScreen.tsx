@@ -4,8 +4,8 @@ import { IconTile, type IconTileProps } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/screen/Screen';
-import { TabHeader } from '../../components/screen/ScreenHeader';
 import { useAppNavigation } from '../../navigation/routes';
+import { BabyTabHeader } from '../babySwitcher/BabyTabHeader';
 import { PremiumSettingsRow } from '../premium/PremiumSettingsRow';
 
 const ROUTE_APPEARANCE = {
@@ -33,7 +33,7 @@ function RouteRow({ route }: { route: keyof typeof ROUTE_APPEARANCE }) {
 export function MoreScreen() {
   const { t } = useTranslation();
   return (
-    <Screen header={<TabHeader title={t('common.tabs.More')} />}>
+    <Screen header={<BabyTabHeader title={t('common.tabs.More')} />}>
       <ListGroup>
         <RouteRow route="Upcoming" />
         <RouteRow route="AgeGuide" />

@@ -178,3 +178,9 @@ describe('Today on the free tier', () => {
     expect(screen.queryByRole('button', { name: UPSELL })).toBeNull();
   });
 });
+
+it('says on Today that the plan ended with the trial', async () => {
+  await renderApp(createServices());
+
+  expect(await screen.findByText(/^Your free trial has ended/)).toBeVisible();
+});

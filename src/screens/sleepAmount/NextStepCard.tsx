@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import type { Action } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import { NoticeCard } from '../../components/NoticeCard';
@@ -40,7 +41,7 @@ function getStepValues(step: NextStep, { formatTime, formatDuration }: TextConte
 }
 
 function useStepActions(step: NextStep): Action[] | undefined {
-  const { t } = useTextContext();
+  const { t } = useTranslation();
   const { confirmChange } = useLogFeedback();
   const openLogSheet = useLogSheet();
   const dispatch = useAppDispatch();

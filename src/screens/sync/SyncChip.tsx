@@ -13,7 +13,6 @@ import {
 } from '../../store/sync/syncSelectors';
 import { setIsSyncSheetOpen } from '../../store/sync/syncStatusSlice';
 import { sizes } from '../../theme/tokens';
-import { SyncSheet } from './SyncSheet';
 
 function OfflineChip({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
@@ -50,17 +49,11 @@ function RefusedChip({ count, onPress }: { count: number; onPress: () => void })
 export function SyncChip() {
   const isOffline = useAppSelector(selectIsOffline);
   const refusedCount = useAppSelector((state) => selectRefusedRevisions(state).length);
-  const isSheetOpen = useAppSelector((state) => state.syncStatus.isSheetOpen);
   const dispatch = useAppDispatch();
   const openSheet = () => dispatch(setIsSyncSheetOpen(true));
 
-  return (
-    <>
-      {isOffline && <OfflineChip onPress={openSheet} />}
-      {!isOffline && refusedCount > 0 && <RefusedChip count={refusedCount} onPress={openSheet} />}
-      {isSheetOpen && <SyncSheet onClose={() => dispatch(setIsSyncSheetOpen(false))} />}
-    </>
-  );
+  if (isOffline) return <OfflineChip onPress={openSheet} />;
+  return refusedCount > 0 ? <RefusedChip count={refusedCount} onPress={openSheet} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -5,13 +5,14 @@ import { NoticeCard } from '../../components/NoticeCard';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/Text';
 import { useServices } from '../../hooks/useServices';
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/runtime/runtimeSlice';
 import {
   selectIsOffline,
   selectRefusedRevisions,
   selectWaitingRevisions,
 } from '../../store/sync/syncSelectors';
+import { setIsSyncSheetOpen } from '../../store/sync/syncStatusSlice';
 import { QueuedRow, RefusedRow } from './QueuedRows';
 
 const MAX_WAITING_ROWS = 20;
@@ -31,7 +32,7 @@ function OfflineCard() {
   );
 }
 
-export function SyncSheet({ onClose }: { onClose: () => void }) {
+function SyncSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
   const waiting = useAppSelector(selectWaitingRevisions);
@@ -85,4 +86,11 @@ export function SyncSheet({ onClose }: { onClose: () => void }) {
       )}
     </Sheet>
   );
+}
+
+/** Mounted once for all tabs, because several of them can open the sheet. */
+export function SyncSheetHost() {
+  const isOpen = useAppSelector((state) => state.syncStatus.isSheetOpen);
+  const dispatch = useAppDispatch();
+  return isOpen ? <SyncSheet onClose={() => dispatch(setIsSyncSheetOpen(false))} /> : null;
 }

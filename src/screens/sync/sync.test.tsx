@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../tests/support/fakes/fakeServices';
-import { pressButton, renderApp } from '../../../tests/support/renderApp';
+import { pressButton, pressControl, renderApp } from '../../../tests/support/renderApp';
 import { AppError } from '../../domain/errors';
 
 async function startSleepOffline() {
@@ -36,6 +36,15 @@ it('lists a waiting entry behind the chip', async () => {
   await pressButton('Offline · 1 entry waiting');
 
   expect(screen.getByText('Mila · Today · 12:48')).toBeVisible();
+});
+
+it('opens one sheet when two tabs show the chip', async () => {
+  await startSleepOffline();
+  await pressControl('tab', 'History');
+
+  await pressButton('Offline · 1 entry waiting');
+
+  expect(screen.getAllByText('Mila · Today · 12:48')).toHaveLength(1);
 });
 
 it('confirms in the open sheet that everything is sent', async () => {

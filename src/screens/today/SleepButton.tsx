@@ -9,7 +9,7 @@ import { useBaby, useBabySelector } from '../../hooks/useBaby';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLogFeedback } from '../../hooks/useLogFeedback';
 import { useAppDispatch } from '../../hooks/useStore';
-import { selectRunningSleep } from '../../store/events/eventSelectors';
+import { selectSleeps } from '../../store/events/eventSelectors';
 import { toggleSleep } from '../../store/events/sleepThunks';
 import { useTheme } from '../../theme/theme';
 import { FIXED_LAYOUT_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
@@ -24,7 +24,8 @@ export function SleepButton() {
   const dispatch = useAppDispatch();
   const isCompact = useIsCompactLayout();
   const baby = useBaby();
-  const isAsleep = useBabySelector(selectRunningSleep) !== undefined;
+  // A forgotten timer counts too, because a press then asks for its end.
+  const hasOpenSleep = useBabySelector(selectSleeps).some(({ end }) => end === null);
   const stateLabel = useStateLabel(baby);
 
   function handlePress() {
@@ -46,12 +47,16 @@ export function SleepButton() {
     >
       {!isCompact && (
         <Column align="center" justify="center" style={[styles.icon, { backgroundColor: colors.accent }]}>
-          <Icon name={isAsleep ? 'white-balance-sunny' : 'moon-waning-crescent'} size={24} color="skyDeep" />
+          <Icon
+            name={hasOpenSleep ? 'white-balance-sunny' : 'moon-waning-crescent'}
+            size={24}
+            color="skyDeep"
+          />
         </Column>
       )}
       <Column isFlexible align={isCompact ? 'center' : 'stretch'}>
         <Text {...textProps} variant="subheading" color="onSky">
-          {t(isAsleep ? 'today.toggle.end' : 'today.toggle.start')}
+          {t(hasOpenSleep ? 'today.toggle.end' : 'today.toggle.start')}
         </Text>
         <Text {...textProps} variant="caption" color="onSkySecondary">
           {stateLabel}

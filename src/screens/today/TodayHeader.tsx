@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,15 +6,15 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { getAge } from '../../domain/age/age';
 import { useBaby, useBabySelector } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectToday } from '../../store/babies/babySelectors';
-import { FIXED_LAYOUT_FONT_SCALE, sizes, spacing } from '../../theme/tokens';
+import { FIXED_LAYOUT_FONT_SCALE, spacing } from '../../theme/tokens';
+import { BabySwitcherButton } from '../babySwitcher/BabySwitcherButton';
+import { OtherBabyChips } from '../babySwitcher/OtherBabyChips';
 import { SyncChip } from '../sync/SyncChip';
-import { BabySwitcherSheet } from './BabySwitcherSheet';
 
 export function TodayHeader() {
   const { t } = useTranslation();
@@ -23,42 +22,39 @@ export function TodayHeader() {
   const navigation = useAppNavigation();
   const baby = useBaby();
   const today = useBabySelector(selectToday);
-  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   const age = formatAge(getAge(baby, today));
 
   return (
-    <Row gap="sm" style={styles.header}>
-      <Touchable
-        accessibilityHint={t('today.switcher.open')}
-        onPress={() => setIsSwitcherOpen(true)}
-        style={styles.switcher}
-      >
-        <Avatar name={baby.name} />
-        <Column isFlexible>
-          <Row gap="xxs">
-            <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
-              {baby.name}
+    <>
+      <Row gap="sm" style={styles.header}>
+        <BabySwitcherButton style={styles.switcher}>
+          <Avatar name={baby.name} />
+          <Column isFlexible>
+            <Row gap="xxs">
+              <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
+                {baby.name}
+              </Text>
+              <Icon name="chevron-down" />
+            </Row>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+            >
+              {age} · {formatDate(today, 'short')}
             </Text>
-            <Icon name="chevron-down" />
-          </Row>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
-          >
-            {age} · {formatDate(today, 'short')}
-          </Text>
-        </Column>
-      </Touchable>
-      <SyncChip />
-      <IconButton
-        icon="calendar-month-outline"
-        label={t('today.openUpcoming')}
-        onPress={() => navigation.navigate('Upcoming')}
-      />
-      {isSwitcherOpen && <BabySwitcherSheet onClose={() => setIsSwitcherOpen(false)} />}
-    </Row>
+          </Column>
+        </BabySwitcherButton>
+        <SyncChip />
+        <IconButton
+          icon="calendar-month-outline"
+          label={t('today.openUpcoming')}
+          onPress={() => navigation.navigate('Upcoming')}
+        />
+      </Row>
+      <OtherBabyChips />
+    </>
   );
 }
 
@@ -69,6 +65,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: sizes.touchTarget,
   },
 });

@@ -40,6 +40,33 @@ it('explains the planned time', async () => {
   expect(screen.getByText(/The last nap was under 40 minutes/)).toBeVisible();
 });
 
+describe('sleep that starts after 18:00', () => {
+  const lateNaps = [
+    lastNight,
+    createSleep('09:00', '10:00'),
+    createSleep('12:00', '13:00'),
+    createSleep('14:50', '15:55'),
+  ];
+
+  it('says that a planned nap can still count as one', async () => {
+    await renderApp({ now: '18:20', events: [...lateNaps, createSleep('18:05', null)] });
+
+    expect(await screen.findByText('Counts as a nap if it ends within an hour')).toBeVisible();
+  });
+
+  it('is the night after an hour', async () => {
+    await renderApp({ now: '19:06', events: [...lateNaps, createSleep('18:05', null)] });
+
+    expect(await screen.findByText('Usually up around 07:00')).toBeVisible();
+  });
+
+  it('is the night at once when bedtime was planned', async () => {
+    await renderApp({ now: '18:30', events: [...threeNaps, createSleep('18:20', null)] });
+
+    expect(await screen.findByText('Usually up around 07:00')).toBeVisible();
+  });
+});
+
 describe('sleep button', () => {
   it('starts a sleep', async () => {
     await renderApp({ events: morning });
@@ -69,6 +96,14 @@ describe('sleep button', () => {
       end: parseTime('14:00'),
       kind: 'nap',
     });
+  });
+
+  it('asks for the end of a forgotten timer', async () => {
+    await renderApp({ now: '15:00', events: [createSleep('09:00', null)] });
+
+    await pressButton('Woke up Timer still running');
+
+    expect(screen.getByRole('button', { name: /^End.*Choose/ })).toBeVisible();
   });
 
   it('ignores a second tap within 300 ms', async () => {
@@ -116,6 +151,31 @@ describe('notices', () => {
     await pressButton('Yes, we’re up');
 
     expect(screen.getByLabelText('Next nap, Nap time, planned for 06:10')).toBeVisible();
+  });
+
+  it('starts the range from a confirmed early wake on the free tier', async () => {
+    const babies = [createBaby({ premiumExpiresAt: null })];
+    await renderApp({ now: '06:15', babies, events: [createSleep('yesterday 20:00', '04:30')] });
+
+    await pressButton('Yes, we’re up');
+
+    expect(screen.getByLabelText('Next sleep around, 06:10–06:50, A good time to settle')).toBeVisible();
+  });
+
+  it('accepts that a toddler stayed awake on the free tier', async () => {
+    const babies = [createBaby({ ageWeeks: 70, premiumExpiresAt: null })];
+    await renderApp({ now: '18:15', babies, events: [lastNight] });
+
+    await pressButton('Stayed awake');
+
+    expect(screen.getByRole('button', { name: 'Start sleep Awake for 11 h 15 m' })).toBeVisible();
+  });
+
+  it('asks for the end of a newborn’s forgotten timer', async () => {
+    const babies = [createBaby({ ageWeeks: 6 })];
+    await renderApp({ now: '15:00', babies, events: [createSleep('09:00', null)] });
+
+    expect(await screen.findByText('When did this sleep end?')).toBeVisible();
   });
 
   it('shows the bedtime that applies if an overdue nap is skipped', async () => {

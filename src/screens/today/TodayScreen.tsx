@@ -1,8 +1,6 @@
 import { Screen } from '../../components/screen/Screen';
 import { Skeleton } from '../../components/Skeleton';
-import { useBabySelector } from '../../hooks/useBaby';
-import { selectIsLogLoaded } from '../../store/events/eventSelectors';
-import { selectIsOffline } from '../../store/sync/syncSelectors';
+import { useIsLogLoading } from '../../hooks/useIsLogLoading';
 import { FullScheduleCountdown } from '../advice/FullScheduleCountdown';
 import { CareSummary } from '../log/CareSummary';
 import { ScheduleUpsell } from '../premium/ScheduleUpsell';
@@ -14,9 +12,7 @@ import { TodayTimeline } from './timeline/TodayTimeline';
 import { TodayHeader } from './TodayHeader';
 
 export function TodayScreen() {
-  const isLoading = useBabySelector(
-    (state, baby) => !selectIsLogLoaded(state, baby) && !selectIsOffline(state),
-  );
+  const isLoading = useIsLogLoading();
   return (
     <Screen header={<TodayHeader />} footer={<ActionBar />}>
       {isLoading ? (

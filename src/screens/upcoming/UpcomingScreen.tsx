@@ -10,11 +10,10 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { estimateDay } from '../../domain/upcoming/upcomingDay';
 import { useBaby, useBabySelector } from '../../hooks/useBaby';
+import { useIsLogLoading } from '../../hooks/useIsLogLoading';
 import { useRequest } from '../../hooks/useRequest';
 import { useServices } from '../../hooks/useServices';
-import { selectIsLogLoaded } from '../../store/events/eventSelectors';
 import { selectPlanInput } from '../../store/schedule/scheduleSelectors';
-import { selectIsOffline } from '../../store/sync/syncSelectors';
 import { selectAverageWake, selectUpcomingDays } from '../../store/upcoming/upcomingSelectors';
 import { StageComparison } from '../growth/StageComparison';
 import { PremiumGate } from '../premium/PremiumGate';
@@ -33,9 +32,7 @@ function UpcomingDays() {
   const input = useBabySelector(selectPlanInput);
   const days = useBabySelector(selectUpcomingDays);
   const wake = useBabySelector(selectAverageWake);
-  const isLoading = useBabySelector(
-    (state, baby) => !selectIsLogLoaded(state, baby) && !selectIsOffline(state),
-  );
+  const isLoading = useIsLogLoading();
   const [selectedDate, setSelectedDate] = useState(days[0]?.date);
   // The selected date leaves the list when its day begins.
   const day = days.find(({ date }) => date === selectedDate) ?? days[0];

@@ -18,14 +18,14 @@ import { setCheckedStepIds } from '../../../store/windDown/windDownThunks';
 import { useTheme } from '../../../theme/theme';
 import { radii, spacing } from '../../../theme/tokens';
 import { ArticleRow } from '../ArticleRow';
-import { SkyCard } from '../SkyCard';
+import { MoonCard } from '../MoonCard';
 import { getStepName } from './stepName';
 
 function ProgressCard({ checkedCount, stepCount }: { checkedCount: number; stepCount: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <SkyCard>
+    <MoonCard>
       <Text aria-live="polite" variant="heading" color="onSky">
         {checkedCount === stepCount
           ? t('learn.windDown.complete')
@@ -43,7 +43,7 @@ function ProgressCard({ checkedCount, stepCount }: { checkedCount: number; stepC
           />
         ))}
       </Row>
-    </SkyCard>
+    </MoonCard>
   );
 }
 

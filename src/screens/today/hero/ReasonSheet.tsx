@@ -6,7 +6,9 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { Text } from '../../../components/Text';
 import type { DayPlan, PlannedSleep } from '../../../domain/schedule/plan';
 import { addMinutes } from '../../../domain/time/duration';
+import { useBabySelector } from '../../../hooks/useBaby';
 import { useAppNavigation } from '../../../navigation/routes';
+import { selectIsEveningNapRunning } from '../../../store/schedule/promptSelectors';
 import { ScheduleModeSetting } from '../../personalization/ScheduleModeSetting';
 import { useTextContext } from '../textContext';
 import { explainReason } from './reasonText';
@@ -42,6 +44,7 @@ function Calculation({ sleep, plan }: { sleep: PlannedSleep; plan: DayPlan }) {
 export function ReasonSheet({ plan, onClose }: { plan: DayPlan; onClose: () => void }) {
   const { t, formatTime } = useTextContext();
   const navigation = useAppNavigation();
+  const nightTopic = useBabySelector(selectIsEveningNapRunning) ? 'eveningNap' : 'night';
 
   function openAgeGuide() {
     onClose();
@@ -49,11 +52,16 @@ export function ReasonSheet({ plan, onClose }: { plan: DayPlan; onClose: () => v
   }
 
   return (
-    <Sheet title={t(plan.nextSleep ? 'reason.title' : 'reason.night.title')} onRequestClose={onClose}>
+    <Sheet title={t(plan.nextSleep ? 'reason.title' : `reason.${nightTopic}.title`)} onRequestClose={onClose}>
       {plan.nextSleep ? (
         <Calculation sleep={plan.nextSleep} plan={plan} />
       ) : (
-        <Text>{t('reason.night.detail', { time: formatTime(plan.day.start) })}</Text>
+        <Text>
+          {t(`reason.${nightTopic}.detail`, {
+            time: formatTime(plan.day.start),
+            earliestBedtime: formatTime(plan.day.earliestBedtime),
+          })}
+        </Text>
       )}
       {plan.nextSleep?.reason.type === 'personalized' && <ScheduleModeSetting />}
       <Text variant="caption" color="textSecondary">

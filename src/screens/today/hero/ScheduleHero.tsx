@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { DayPlan } from '../../../domain/schedule/plan';
 import { useBabySelector } from '../../../hooks/useBaby';
+import { selectIsEveningNapRunning } from '../../../store/schedule/promptSelectors';
 import { selectSchedule } from '../../../store/schedule/scheduleSelectors';
 import { AdviceHero } from '../../advice/AdviceHero';
 import { useTextContext } from '../textContext';
@@ -12,9 +13,15 @@ import { ReasonSheet } from './ReasonSheet';
 function PlanHero({ plan }: { plan: DayPlan }) {
   const context = useTextContext();
   const [isReasonOpen, setIsReasonOpen] = useState(false);
+  const isEveningNap = useBabySelector(selectIsEveningNapRunning);
+  const content = getPlanContent(plan, context);
   return (
     <>
-      <HeroCard {...getPlanContent(plan, context)} onFooterPress={() => setIsReasonOpen(true)} />
+      <HeroCard
+        {...content}
+        footer={isEveningNap ? context.t('today.hero.eveningNap') : content.footer}
+        onFooterPress={() => setIsReasonOpen(true)}
+      />
       {isReasonOpen && <ReasonSheet plan={plan} onClose={() => setIsReasonOpen(false)} />}
     </>
   );

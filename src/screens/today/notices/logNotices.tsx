@@ -1,22 +1,19 @@
+import { useTranslation } from 'react-i18next';
 import { NoticeCard } from '../../../components/NoticeCard';
 import type { Baby } from '../../../domain/baby/baby';
 import type { Sleep } from '../../../domain/events/sleep';
 import { suggestLastSleep } from '../../../domain/schedule/missingSleep';
 import { floorToMinute, type Interval } from '../../../domain/time/duration';
 import { useBaby, useBabySelector } from '../../../hooks/useBaby';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useLogFeedback } from '../../../hooks/useLogFeedback';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { dismissNotice, selectIsNoticeDismissed } from '../../../store/account/accountSlice';
 import { selectForgottenSleep, selectSleeps } from '../../../store/events/eventSelectors';
 import { saveSleep } from '../../../store/events/sleepThunks';
-import {
-  selectDayPlan,
-  selectIsNight,
-  selectPlanInput,
-  selectSchedule,
-} from '../../../store/schedule/scheduleSelectors';
+import { selectLogPrompts } from '../../../store/schedule/promptSelectors';
+import { selectIsNight, selectPlanInput, selectSchedule } from '../../../store/schedule/scheduleSelectors';
 import { useLogSheet } from '../../log/LogSheetProvider';
-import { useTextContext } from '../textContext';
 import { defineNotice } from './notice';
 
 // Questions that fill in what the log does not say.
@@ -26,7 +23,8 @@ function useSleepEndingAt(wake: number): Sleep | undefined {
 }
 
 function ForgottenTimerCard({ subject: sleep }: { subject: Sleep }) {
-  const { t, formatTime } = useTextContext();
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
   const openLogSheet = useLogSheet();
   return (
     <NoticeCard
@@ -51,7 +49,8 @@ export const forgottenTimerNotice = defineNotice(
 const getMorningWakeId = (baby: Baby, wake: number) => `morningWake:${baby.id}:${wake}`;
 
 function MorningWakeCard({ subject: wake }: { subject: number }) {
-  const { t, formatTime } = useTextContext();
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
   const { confirmSleepChange } = useLogFeedback();
   const dispatch = useAppDispatch();
   const baby = useBaby();
@@ -82,20 +81,21 @@ function MorningWakeCard({ subject: wake }: { subject: number }) {
 }
 
 export const morningWakeNotice = defineNotice((state, baby) => {
-  const wake = selectDayPlan(state, baby)?.unconfirmedMorningWake ?? null;
+  const wake = selectLogPrompts(state, baby)?.unconfirmedMorningWake ?? null;
   return wake === null || selectIsNoticeDismissed(state, getMorningWakeId(baby, wake)) ? null : wake;
 }, MorningWakeCard);
 
 const getGapId = (baby: Baby, gap: Interval) => `unloggedSleep:${baby.id}:${gap.start}`;
 
 function UnloggedSleepCard({ subject: gap }: { subject: Interval }) {
-  const { t, formatTime } = useTextContext();
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
   const { confirmSleepChange } = useLogFeedback();
   const openLogSheet = useLogSheet();
   const dispatch = useAppDispatch();
   const baby = useBaby();
   const previousSleep = useSleepEndingAt(gap.start);
-  const likelyNap = useBabySelector(selectDayPlan)?.pastNaps.findLast((nap) => nap.status === 'notLogged');
+  const likelyNap = useBabySelector(selectLogPrompts)?.pastNaps.findLast((nap) => nap.status === 'notLogged');
 
   function confirmAwakeGap() {
     if (!previousSleep) return void dispatch(dismissNotice(getGapId(baby, gap)));
@@ -125,12 +125,12 @@ function UnloggedSleepCard({ subject: gap }: { subject: Interval }) {
 }
 
 export const unloggedSleepNotice = defineNotice((state, baby) => {
-  const gap = selectDayPlan(state, baby)?.unloggedGap ?? null;
+  const gap = selectLogPrompts(state, baby)?.unloggedGap ?? null;
   return gap === null || selectIsNoticeDismissed(state, getGapId(baby, gap)) ? null : gap;
 }, UnloggedSleepCard);
 
 function LastWakeCard({ subject: initialTimes }: { subject: Interval }) {
-  const { t } = useTextContext();
+  const { t } = useTranslation();
   const openLogSheet = useLogSheet();
   const { name } = useBaby();
   return (

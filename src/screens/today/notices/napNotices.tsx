@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { NoticeCard } from '../../../components/NoticeCard';
 import { getMinutesBetween } from '../../../domain/time/duration';
 import { useBaby } from '../../../hooks/useBaby';
@@ -7,7 +8,7 @@ import { useTextContext } from '../textContext';
 import { defineNotice } from './notice';
 
 function LongNapCard() {
-  const { t } = useTextContext();
+  const { t } = useTranslation();
   const { name } = useBaby();
   return (
     <NoticeCard

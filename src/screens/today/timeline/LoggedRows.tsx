@@ -9,6 +9,7 @@ import { SHORT_NAP_MINUTES } from '../../../domain/schedule/sleepModel';
 import { getMinutesBetween } from '../../../domain/time/duration';
 import { useBabySelector } from '../../../hooks/useBaby';
 import { selectSleeps } from '../../../store/events/eventSelectors';
+import { selectIsEveningNapRunning } from '../../../store/schedule/promptSelectors';
 import { selectPlanInput } from '../../../store/schedule/scheduleSelectors';
 import { useLogSheet } from '../../log/LogSheetProvider';
 import { useTextContext, type TextContext } from '../textContext';
@@ -57,10 +58,12 @@ export function LoggedSleepRow({ sleep, nap }: { sleep: Sleep; nap?: PastNap }) 
   const openLogSheet = useLogSheet();
   const duration = formatDuration(getMinutesBetween(sleep.start, sleep.end ?? now));
   const isShortNap = nap !== undefined && getMinutesBetween(nap.start, nap.end) < SHORT_NAP_MINUTES;
+  const isEveningNap = useBabySelector(selectIsEveningNapRunning) && sleep.end === null;
+  const kindTitle = t(isEveningNap ? 'today.timeline.eveningSleep' : `common.sleepKind.${sleep.kind}`);
   const rowProps = {
     ...EVENT_APPEARANCE[sleep.kind],
     time: formatTime(sleep.start),
-    title: nap ? getNapTitle(nap, t) : t(`common.sleepKind.${sleep.kind}`),
+    title: nap ? getNapTitle(nap, t) : kindTitle,
     onPress: () => openLogSheet({ type: 'sleep', event: sleep }),
   };
 

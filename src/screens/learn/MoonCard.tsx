@@ -9,7 +9,7 @@ import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { radii, spacing } from '../../theme/tokens';
 
 /** A night-sky card for `onSky` text. The moon gives way to the text on a narrow screen. */
-export function SkyCard({ hasMoon = true, children }: PropsWithChildren<{ hasMoon?: boolean }>) {
+export function MoonCard({ hasMoon = true, children }: PropsWithChildren<{ hasMoon?: boolean }>) {
   const isCompact = useIsCompactLayout();
   return (
     <NightSky style={styles.card}>

@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useAppNavigation } from '../../navigation/routes';
 import { setActiveBaby } from '../../store/babies/babiesSlice';
 import { selectBabies, selectToday } from '../../store/babies/babySelectors';
-import { useStateLabel } from './useStateLabel';
+import { useStateLabel } from '../today/useStateLabel';
 
 function BabyOption({ baby, onPress }: { baby: Baby; onPress: () => void }) {
   const { formatAge } = useFormatters();

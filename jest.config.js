@@ -3,6 +3,8 @@ const ESM_PACKAGES =
 
 const MARKDOWN_TRANSFORM = { '\\.md$': '<rootDir>/tests/support/assetPathTransformer.js' };
 
+const MULTI_DEVICE_TESTS = '**/sync/{faults,devices}.emulator.test.ts';
+
 const nodeProject = {
   testEnvironment: 'node',
   roots: [
@@ -41,6 +43,19 @@ module.exports = {
     { ...nodeProject, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/*.emulator.test.ts'] },
     createNativeProject('ios'),
     createNativeProject('android'),
-    { ...nodeProject, displayName: 'emulator', testMatch: ['**/*.emulator.test.ts'] },
+    {
+      ...nodeProject,
+      displayName: 'emulator',
+      testMatch: ['**/*.emulator.test.ts', `!${MULTI_DEVICE_TESTS}`],
+    },
+    {
+      ...nodeProject,
+      displayName: 'emulator',
+      testMatch: [MULTI_DEVICE_TESTS],
+      // Selects the WebChannel transport, as on a phone. With many listeners the emulator corrupts Node's gRPC frames.
+      moduleNameMapper: {
+        '^@firebase/firestore$': '<rootDir>/node_modules/@firebase/firestore/dist/index.cjs.js',
+      },
+    },
   ],
 };

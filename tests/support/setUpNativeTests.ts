@@ -11,3 +11,8 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
 // Testing Library would count an icon's hidden glyph as part of its control's name.
 jest.mock('../../src/components/Icon', () => ({ Icon: () => null }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));

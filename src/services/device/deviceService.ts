@@ -20,5 +20,6 @@ export interface DeviceService {
   readTextAsset(assetId: number): Promise<string>;
   /** Calls `listener` for Android's back button, in place of the default navigation. */
   subscribeToBackButton(listener: () => void): Unsubscribe;
+  /** Reports each move to the background, and each return from it. */
   subscribeToAppState(listener: (isForeground: boolean) => void): Unsubscribe;
 }

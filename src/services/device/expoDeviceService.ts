@@ -39,7 +39,15 @@ export const expoDeviceService: DeviceService = {
     return () => subscription.remove();
   },
   subscribeToAppState(listener) {
-    const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+    let wasForeground = AppState.currentState !== 'background';
+    const subscription = AppState.addEventListener('change', (state) => {
+      // On iOS the app keeps running while `inactive`, under a system dialog or Control Centre.
+      if (state === 'inactive') return;
+      const isForeground = state === 'active';
+      if (isForeground === wasForeground) return;
+      wasForeground = isForeground;
+      listener(isForeground);
+    });
     return () => subscription.remove();
   },
 };

@@ -1,8 +1,7 @@
 import { selectBabies } from '../babies/babySelectors';
 import { requestRemoval } from '../babies/babyThunks';
-import { selectOutboxEntries } from '../events/eventSelectors';
-import { dequeueRevision } from '../events/outboxSlice';
 import { unregisterDevice } from '../notifications/unregisterDevice';
+import { markAccountDeleted } from '../runtime/runtimeSlice';
 import { requireConnection } from '../runtime/runtimeThunks';
 import type { AppThunk } from '../types';
 
@@ -21,8 +20,7 @@ export function deleteAccount(password: string, requestId: string): AppThunk<Pro
     const babyIds = selectBabies(getState()).map((baby) => baby.id);
     await dispatch(requestRemoval(babyIds, () => account.deleteAccount(requestId)));
 
-    // Signing out wipes the user's local data, except for an outbox that has entries.
-    for (const { revision } of selectOutboxEntries(getState())) dispatch(dequeueRevision(revision));
+    dispatch(markAccountDeleted());
     await dispatch(signOut());
   };
 }

@@ -7,6 +7,8 @@ import type { StorageStatus } from '../persistence/slicePersistence';
 
 interface RuntimeState {
   user: SessionUser | null;
+  /** True from the deletion of the account of `user` until the session ends. */
+  isAccountDeleted: boolean;
   /** The current time, on a whole minute. */
   now: number;
   locale: DeviceLocale;
@@ -17,6 +19,7 @@ interface RuntimeState {
 
 const initialState: RuntimeState = {
   user: null,
+  isAccountDeleted: false,
   now: 0,
   locale: { languageTags: [], timeZone: 'UTC', uses24HourClock: true, usesOunces: false },
   isOnline: true,
@@ -29,6 +32,9 @@ export const runtimeSlice = createSlice({
   reducers: {
     initializeRuntime(state, { payload }: PayloadAction<Pick<RuntimeState, 'user' | 'now' | 'locale'>>) {
       return { ...state, ...payload, now: floorToMinute(payload.now) };
+    },
+    markAccountDeleted(state) {
+      state.isAccountDeleted = true;
     },
     setNow(state, { payload: now }: PayloadAction<number>) {
       state.now = floorToMinute(now);
@@ -58,8 +64,14 @@ export const runtimeSlice = createSlice({
   },
 });
 
-export const { initializeRuntime, setNow, setDeviceLocale, setIsOnline, setStorageStatus } =
-  runtimeSlice.actions;
+export const {
+  initializeRuntime,
+  markAccountDeleted,
+  setNow,
+  setDeviceLocale,
+  setIsOnline,
+  setStorageStatus,
+} = runtimeSlice.actions;
 export const {
   selectSessionUser,
   selectUserId,

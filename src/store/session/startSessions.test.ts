@@ -1,6 +1,8 @@
+import { TEST_PASSWORD } from '../../../dev/seed/testLogins';
 import { createFakeServices } from '../../../tests/support/fakes/fakeServices';
 import { createBaby, createEvent, MEMBER, OWNER, parseTime } from '../../../tests/support/fixtures';
 import { flushPromises } from '../../../tests/support/session';
+import { deleteAccount } from '../account/accountThunks';
 import { selectBabies, selectHasNoBaby } from '../babies/babySelectors';
 import { selectDiapers } from '../events/eventSelectors';
 import { applyEventChanges } from '../events/eventThunks';
@@ -88,5 +90,30 @@ describe('sign-out with a queued event', () => {
     await switchUser(services, OWNER);
 
     expect(services.server.revisions).toMatchObject([{ ...diaper, updatedBy: OWNER.id }]);
+  });
+});
+
+describe('account deletion', () => {
+  async function deleteAccountAndListUserKeys(app, services) {
+    await app.getStore().dispatch(deleteAccount(TEST_PASSWORD, 'request'));
+    await flushPromises();
+    return [...services.storage.rows.keys()].filter((key) => key.startsWith('naptide:user:'));
+  }
+
+  it('removes a queued event', async () => {
+    const services = createFakeServices();
+    jest.spyOn(services.events, 'writeRevision').mockReturnValue(new Promise(() => {}));
+    const app = await launchApp(services);
+    app.getStore().dispatch(applyEventChanges(baby.id, [{ operation: 'create', content: diaper }]));
+
+    expect(await deleteAccountAndListUserKeys(app, services)).toEqual([]);
+  });
+
+  it('removes an outbox row that failed to load', async () => {
+    const services = createFakeServices();
+    services.storage.rows.set('naptide:user:owner:outbox', '{"truncated');
+    const app = await launchApp(services);
+
+    expect(await deleteAccountAndListUserKeys(app, services)).toEqual([]);
   });
 });

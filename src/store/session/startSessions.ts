@@ -4,8 +4,15 @@ import type { SessionUser } from '../../domain/account/user';
 import type { Services } from '../../services/services';
 import { selectOutboxEntries } from '../events/eventSelectors';
 import { selectHasStorageFailure } from '../runtime/runtimeSlice';
+import type { RootState } from '../types';
 import { openSession, type Session } from './openSession';
 import { readStoredUser, removeUserData, writeStoredUser } from './sessionStorage';
+
+/** Unsent events are sent when the same user signs in again. A row that failed to load may hold some. */
+function selectShouldKeepOutbox(state: RootState): boolean {
+  if (state.runtime.isAccountDeleted) return false;
+  return selectOutboxEntries(state).length > 0 || selectHasStorageFailure(state);
+}
 
 /**
  * Reports a new session whenever the signed-in user changes, and returns a function that ends the last one.
@@ -17,11 +24,8 @@ export function startSessions(services: Services, listener: (session: Session) =
 
   async function endSession({ user, store, close }: Session) {
     await close();
-    if (!user) return;
-    // Unsent events stay under this user's key, and are sent when the same user signs in again.
-    const state = store.getState();
-    const shouldKeepOutbox = selectOutboxEntries(state).length > 0 || selectHasStorageFailure(state);
-    await removeUserData(storage, user.id, { shouldKeepOutbox });
+    if (user)
+      await removeUserData(storage, user.id, { shouldKeepOutbox: selectShouldKeepOutbox(store.getState()) });
   }
 
   async function switchUser(user: SessionUser | null) {

@@ -57,6 +57,29 @@ it.each([
   ]);
 });
 
+it.each([
+  ['Start Condition', ',120ml,Bottle,'],
+  ['Start Condition, without a unit', ',120,Bottle,'],
+  ['Duration', '120ml,Formula,Bottle,'],
+])('reads a bottle amount under %s', async (_column, cells) => {
+  expect(await parseRow(`Feed,2026-09-16 15:24,,${cells},`)).toMatchObject([{ amountMl: 120 }]);
+});
+
+it('does not take a spreadsheet’s Duration value for a bottle amount', async () => {
+  expect(await parseRow('Feed,2026-09-16 15:24,,0.0069,Formula,Bottle,,')).toMatchObject([
+    { amountMl: null },
+  ]);
+});
+
+it.each([
+  ['two amounts', '60ml,Bottle,70ml', '70ml / 60ml'],
+  ['an amount inside other text', 'Formula 120ml,Bottle,', 'Formula 120ml'],
+])('skips and quotes a bottle with %s', async (_description, cells, value) => {
+  const { skippedRows } = await parseCsv(createHuckleberryCsv(`Feed,2026-09-16 15:24,,,${cells},`));
+
+  expect(skippedRows).toMatchObject([{ line: 2, reason: 'invalidNumber', value }]);
+});
+
 it('keeps the foods of solids in the note', async () => {
   expect(await parseRow('Solids,2026-09-16 17:00,,,"Pear, Oats",Solids,,More')).toMatchObject([
     { kind: 'solids', note: 'Pear, Oats\nMore' },

@@ -4,9 +4,11 @@ import type { CallableRequest } from 'firebase-functions/https';
 import { seedEvents } from '../../dev/seed/seedDatabase';
 import { TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { deleteAccount } from '../../functions/src/account';
+import { purgeDeletedBaby } from '../../functions/src/babies';
 import {
   getAdminApp,
   getBabies,
+  getDatabase,
   getEntitlements,
   getInvites,
   getRevisions,
@@ -74,6 +76,45 @@ describe('deleteBaby', () => {
     await expect(member.account.deleteBaby(baby.id, 'delete')).rejects.toMatchObject({
       code: 'ownerRequired',
     });
+  });
+});
+
+describe('an interrupted purge', () => {
+  // `deletedAt` is not stored, so the emulator's own trigger does not run.
+  const runPurge = (baby) =>
+    purgeDeletedBaby.run({
+      params: { babyId: baby.id },
+      data: { after: new Map([['deletedAt', Date.now()]]) },
+    });
+
+  /** Returns a baby with two collections, whose purge failed after the first one. */
+  async function interruptPurge() {
+    const { baby } = await createOwnerAndBaby();
+    await seedEvents(baby, [sleep, { type: 'diaper', time: sleep.end, kind: 'wet', note: null }]);
+    const database = getDatabase();
+    const deleteCollection = database.recursiveDelete.bind(database);
+    jest
+      .spyOn(database, 'recursiveDelete')
+      .mockImplementationOnce(deleteCollection)
+      .mockRejectedValueOnce(new Error('deadline exceeded'));
+    await expect(runPurge(baby)).rejects.toThrow('deadline exceeded');
+    return baby;
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('is completed by the retry', async () => {
+    const baby = await interruptPurge();
+    const sources = [
+      getBabies().doc(baby.id),
+      getRevisions(baby.id, 'sleep'),
+      getRevisions(baby.id, 'diaper'),
+    ];
+    expect(await listPaths(sources)).toHaveLength(2);
+
+    await runPurge(baby);
+
+    expect(await listPaths(sources)).toEqual([]);
   });
 });
 

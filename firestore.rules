@@ -23,7 +23,7 @@ service cloud.firestore {
       return value is string && value.size() >= minLength && value.size() <= maxLength;
     }
 
-    // Counts code points, as the forms do; `size()` counts an emoji as two.
+    // Counts code points. The forms count UTF-16 units, so whatever they accept passes here.
     function isUserText(value, maxLength) {
       return value is string && value.matches('(?s).{1,' + string(maxLength) + '}');
     }

@@ -1,6 +1,6 @@
 import { getScheduleRule } from '../age/ageRule';
 import type { PlanInput } from '../schedule/planContext';
-import { getScheduleDay } from '../schedule/scheduleDay';
+import { getMidday, getScheduleDay } from '../schedule/scheduleDay';
 import { addDays, type CalendarDate } from '../time/calendar';
 import type { Interval } from '../time/duration';
 import { getCalendarDayInterval } from '../time/zonedTime';
@@ -25,13 +25,13 @@ function hasNightSleep({ sleeps, now }: PlanInput, interval: Interval): boolean 
 function getCalendarDay(input: PlanInput, date: CalendarDate): CalendarDay {
   const { settings, now } = input;
   const interval = getCalendarDayInterval(date, settings.timeZone);
-  const { wakeTime, bedWindowStart, bedWindowEnd } = getScheduleDay(settings, date);
-  const midday = (wakeTime + bedWindowStart) / 2;
+  const day = getScheduleDay(settings, date);
+  const midday = getMidday(day);
   const isFullyLogged =
     interval.end <= now &&
     hasNightSleep(input, { start: interval.start, end: midday }) &&
     // A bed window can end after midnight.
-    hasNightSleep(input, { start: midday, end: Math.max(interval.end, bedWindowEnd) });
+    hasNightSleep(input, { start: midday, end: Math.max(interval.end, day.bedWindowEnd) });
   const amount = measureSleep(input, interval, getScheduleRule(settings, date));
   return { ...amount, date, isFullyLogged, status: isFullyLogged ? amount.status : 'incomplete' };
 }

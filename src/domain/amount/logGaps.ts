@@ -1,10 +1,11 @@
 import type { AgeRule } from '../age/ageRule';
 import type { ScheduleSettings } from '../baby/baby';
 import type { ClassifiedSleep } from '../events/sleep';
-import { getTypicalDay } from '../growth/typicalDay';
+import { NIGHT_WAKING_MINUTES } from '../schedule/missingSleep';
 import type { PlanInput } from '../schedule/planContext';
 import { getScheduleDay, getScheduleDayAt } from '../schedule/scheduleDay';
 import { isUnloggedSleepLikely } from '../schedule/sleepBlocks';
+import { getTypicalNapMinutes } from '../schedule/sleepModel';
 import { addDays } from '../time/calendar';
 import {
   addMinutes,
@@ -21,7 +22,6 @@ const MAX_OPEN_EXCESS_MINUTES = 60;
 /** Limits on awake time between `bedWindowEnd` and the next `wakeTime`. */
 const MAX_NIGHT_AWAKE_MINUTES = 120;
 const MAX_CONFIRMED_NIGHT_AWAKE_MINUTES = 300;
-const NIGHT_WAKING_MINUTES = 20;
 
 /** Time after a sleep that may contain a sleep that nobody logged. */
 export interface LogGap extends Interval {
@@ -73,5 +73,5 @@ export function suggestGapSleep(settings: ScheduleSettings, gap: Interval, rule:
     return { start: Math.max(earliestStart, night.start), end: Math.min(latestEnd, night.end) };
   }
   const start = addMinutes(gapStart, rule.wakeWindowMin);
-  return { start, end: Math.min(latestEnd, addMinutes(start, getTypicalDay(rule).napMinutes)) };
+  return { start, end: Math.min(latestEnd, addMinutes(start, getTypicalNapMinutes(rule))) };
 }

@@ -20,7 +20,7 @@ export interface SleepAmount extends SleepTotals {
   hasForgottenSleep: boolean;
 }
 
-export function compareWithTarget(totalMinutes: number, rule: AgeRule): Exclude<AmountStatus, 'incomplete'> {
+function compareWithTarget(totalMinutes: number, rule: AgeRule): Exclude<AmountStatus, 'incomplete'> {
   if (totalMinutes < rule.totalSleepMinH * 60) return 'under';
   return totalMinutes > rule.totalSleepMaxH * 60 ? 'over' : 'onTarget';
 }

@@ -44,6 +44,15 @@ it.each([
   );
 });
 
+it('does not cut a merged note inside an emoji', () => {
+  const sleep = createSleep('10:00', '11:00');
+  const longNote = 'a'.repeat(998);
+
+  expect(mergeSleepContents({ ...sleep, note: longNote }, { ...sleep, note: '🍼' }).note).toBe(
+    `${longNote}\n`,
+  );
+});
+
 it('keeps the kind that a caregiver chose for either part', () => {
   const overridden = createSleep('10:30', '11:30', { kind: 'night', isKindOverridden: true });
 

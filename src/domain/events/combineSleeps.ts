@@ -3,6 +3,7 @@ import { difference } from 'es-toolkit/array';
 import { getMinutesBetween, getOverlapMinutes } from '../time/duration';
 import type { SleepContent, SleepEvent } from './event';
 import { MAX_MERGED_NOTE_LENGTH } from './eventSchema';
+import { truncateNote } from './note';
 import { pickSleepContent, type CombinedSleep } from './sleep';
 
 /** An open sleep duplicates another only when their starts are at most this far apart. */
@@ -18,7 +19,7 @@ export function areSleepsOverlapping(first: SleepContent, second: SleepContent):
 function mergeNotes(first: string | null, second: string | null): string | null {
   if (first === null || second === null) return first ?? second;
   const newLines = difference(second.split('\n'), first.split('\n'));
-  return [first, ...newLines].join('\n').slice(0, MAX_MERGED_NOTE_LENGTH);
+  return truncateNote([first, ...newLines].join('\n'), MAX_MERGED_NOTE_LENGTH);
 }
 
 /** Returns the union of two sleeps with both notes. The result is open only when both are open. */

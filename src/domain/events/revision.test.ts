@@ -1,7 +1,8 @@
-import { createEvent, parseTime } from '../../../tests/support/fixtures';
+import { createDiaper } from '../../../tests/support/careEvents';
+import { parseTime } from '../../../tests/support/fixtures';
 import { createRevision, invertChange, selectLatestRevision } from './revision';
 
-const diaper = createEvent({ type: 'diaper', time: parseTime('10:00'), kind: 'wet', note: 'rash' });
+const diaper = createDiaper('10:00', { note: 'rash' });
 const context = { babyId: 'baby', userId: 'member', now: parseTime('12:00'), createId: () => 'new-id' };
 
 describe.each([

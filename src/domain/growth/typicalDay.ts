@@ -1,5 +1,5 @@
 import type { AgeRule } from '../age/ageRule';
-import { getWakeWindowMinutes } from '../schedule/sleepModel';
+import { getTypicalNapMinutes, getWakeWindowMinutes } from '../schedule/sleepModel';
 
 /** The shape of a day in one stage, without clock times. Offsets are minutes since the morning wake. */
 export interface TypicalDay {
@@ -9,7 +9,7 @@ export interface TypicalDay {
 }
 
 export function getTypicalDay(rule: AgeRule): TypicalDay {
-  const napMinutes = Math.round((rule.daySleepTargetH * 60) / rule.naps);
+  const napMinutes = getTypicalNapMinutes(rule);
   const napOffsets: number[] = [];
   let wakeOffset = 0;
   for (let napIndex = 0; napIndex < rule.naps; napIndex++) {

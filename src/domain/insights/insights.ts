@@ -1,3 +1,5 @@
+import { mean } from 'es-toolkit/math';
+
 import type { AgeRule } from '../age/ageRule';
 import { listDatesUntil } from '../amount/calendarDays';
 import { addDays } from '../time/calendar';
@@ -39,7 +41,7 @@ export interface Insights {
 /** Ignores null values, and returns null when no other value remains. */
 export function getMean(values: readonly (number | null)[]): number | null {
   const numbers = values.filter((value) => value !== null);
-  return numbers.length === 0 ? null : numbers.reduce((sum, value) => sum + value) / numbers.length;
+  return numbers.length === 0 ? null : mean(numbers);
 }
 
 function getDailyAverages(allDays: readonly DayInsights[]): DailyAverages {

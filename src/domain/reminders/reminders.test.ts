@@ -106,6 +106,18 @@ describe('during a running sleep', () => {
     expect(kinds).not.toContain('considerWaking');
   });
 
+  it('suggests waking a newborn in the afternoon', () => {
+    const { today } = listReminders({ ageWeeks: 6, sleeps: [['14:00', null]], now: '14:05' });
+
+    expect(today).toEqual(['16:00 considerWaking']);
+  });
+
+  it('does not suggest waking a newborn in the evening', () => {
+    const { today } = listReminders({ ageWeeks: 6, sleeps: [['17:00', null]], now: '17:05' });
+
+    expect(today).toEqual([]);
+  });
+
   it('is quiet when a late nap would run into the night', () => {
     const { today } = listReminders({ sleeps: [['17:45', null]], bedWindowEnd: '19:30', now: '17:50' });
 

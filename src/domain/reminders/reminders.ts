@@ -7,13 +7,15 @@ import type { DayPlan, Projection } from '../schedule/plan';
 import {
   CONSIDER_WAKING_MINUTES,
   createPlanContext,
+  getRecentSleeps,
+  isNewbornEvening,
   type PlanContext,
   type PlanInput,
 } from '../schedule/planContext';
 import type { Schedule } from '../schedule/schedule';
 import { getScheduleDay, type ScheduleDay } from '../schedule/scheduleDay';
 import { addDays } from '../time/calendar';
-import { addMinutes, DAY_MS, type Interval } from '../time/duration';
+import { addMinutes, type Interval } from '../time/duration';
 
 /** What a reminder is about. `dueAt` is when that happens. */
 type ReminderSubject = { dueAt: number } & (
@@ -72,16 +74,18 @@ function getTomorrowSubjects(input: PlanInput, options: ReminderOptions): Remind
 }
 
 /** A nap that runs past the bed window has become night sleep, and gets none. */
-function getWakingReminders({ state, blocks, day }: PlanContext): Reminder[] {
+function getWakingReminders(context: PlanContext): Reminder[] {
+  const { state, blocks, day } = context;
   const nap = blocks.at(-1);
   if (!nap || state.type !== 'napping') return [];
   const dueAt = addMinutes(nap.start, CONSIDER_WAKING_MINUTES);
-  return dueAt <= day.bedWindowEnd ? [{ kind: 'considerWaking', dueAt, fireAt: dueAt }] : [];
+  if (dueAt > day.bedWindowEnd || isNewbornEvening(context, dueAt)) return [];
+  return [{ kind: 'considerWaking', dueAt, fireAt: dueAt }];
 }
 
 /** A running sleep lasts until someone ends it or it counts as a forgotten timer. */
 function isAsleepAt({ settings, sleeps, now }: PlanInput, instant: number): boolean {
-  const recentSleeps = sleeps.slice(sleeps.findLastIndex((sleep) => sleep.start < now - 2 * DAY_MS) + 1);
+  const recentSleeps = getRecentSleeps(sleeps, now);
   if (!findRunningSleep(recentSleeps)) return false;
   return findRunningSleep(classifySleeps(recentSleeps, settings, instant)) !== undefined;
 }

@@ -3,8 +3,15 @@ import { isNewbornRule, type AgeRule } from '../age/ageRule';
 import { findRunningSleep } from '../events/sleep';
 import { addMinutes, getMinutesBetween, type Interval } from '../time/duration';
 import { createProjectionContext } from './dayPlan';
-import { createPlanContext, type PlanContext, type PlanInput, type SleepState } from './planContext';
+import {
+  createPlanContext,
+  isNewbornEvening,
+  type PlanContext,
+  type PlanInput,
+  type SleepState,
+} from './planContext';
 import type { ScheduleDay } from './scheduleDay';
+import type { WindowRange } from './sleepModel';
 
 const FEEDING_GUIDANCE_MAX_WEEKS = 4;
 const FEEDING_GUIDANCE_SLEEP_MINUTES = 4 * 60;
@@ -15,11 +22,6 @@ export type AdvicePhase = 'unknown' | 'asleep' | 'night' | 'before' | 'during' |
 
 /** `preterm` lasts until the due date, `firstWeeks` until 4 weeks and `newborn` until 13 weeks. */
 export type AgeGroup = 'preterm' | 'firstWeeks' | 'newborn' | 'older';
-
-export interface WindowRange {
-  minMinutes: number;
-  maxMinutes: number;
-}
 
 /** A range for the next sleep: the schedule of a newborn, and of an older baby on the free tier. */
 export interface Advice {
@@ -79,10 +81,11 @@ function getPhase(context: PlanContext, range: Interval | null): AdvicePhase {
   return now <= range.end ? 'during' : 'past';
 }
 
-/** A newborn's long nap that reaches the evening may be the start of the night, so waking is not suggested. */
-function getState({ state, day, rule, now }: PlanContext): SleepState {
-  const isNewbornEvening = isNewbornRule(rule) && now >= day.earliestBedtime;
-  return state.type === 'napping' && isNewbornEvening ? { ...state, shouldConsiderWaking: false } : state;
+function getState(context: PlanContext): SleepState {
+  const { state, now } = context;
+  return state.type === 'napping' && isNewbornEvening(context, now)
+    ? { ...state, shouldConsiderWaking: false }
+    : state;
 }
 
 export function buildAdvice(input: PlanInput): Advice {

@@ -5,7 +5,8 @@ import type { Schedule } from './schedule';
 import { getScheduleDay } from './scheduleDay';
 
 const DEFAULT_SLEEP_MINUTES = 45;
-const NIGHT_WAKING_MINUTES = 20;
+/** The awake time left between a suggested sleep and a logged one. */
+export const NIGHT_WAKING_MINUTES = 20;
 
 /** Returns likely times for the unlogged part of the night before the schedule's day. */
 export function suggestLastNight({ settings, sleeps, now }: PlanInput, { day }: Schedule): Interval {

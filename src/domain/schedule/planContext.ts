@@ -1,8 +1,8 @@
-import { getScheduleRule, type AgeRule } from '../age/ageRule';
+import { getScheduleRule, isNewbornRule, type AgeRule } from '../age/ageRule';
 import type { ScheduleSettings } from '../baby/baby';
 import type { ClassifiedSleep } from '../events/sleep';
 import { DAY_MS, floorToMinute, getMinutesBetween } from '../time/duration';
-import { getScheduleDayAfterWake, getScheduleDayAt, type ScheduleDay } from './scheduleDay';
+import { getMidday, getScheduleDayAfterWake, getScheduleDayAt, type ScheduleDay } from './scheduleDay';
 import { getSleepBlocks, isUnloggedSleepLikely, type SleepBlock } from './sleepBlocks';
 
 export const CONSIDER_WAKING_MINUTES = 120;
@@ -67,8 +67,7 @@ function getSleepState(
 
 /** Returns true for night sleep that belongs to the night at the end of `day`. */
 export function isBedtimeBlock(block: Pick<SleepBlock, 'kind' | 'start' | 'end'>, day: ScheduleDay): boolean {
-  const midday = (day.wakeTime + day.bedWindowStart) / 2;
-  return block.kind === 'night' && (block.start >= midday || (block.end ?? 0) > day.bedWindowEnd);
+  return block.kind === 'night' && (block.start >= getMidday(day) || (block.end ?? 0) > day.bedWindowEnd);
 }
 
 /** Returns true for finished night sleep whose end can be the morning wake of `day`. */
@@ -77,10 +76,19 @@ export function isMorningBlock(block: SleepBlock, day: ScheduleDay): boolean {
   return block.end >= (block.isMorningWake ? day.wakeTime - DAY_MS / 2 : day.start);
 }
 
+/** A newborn's long nap that reaches the evening may be the start of the night, so waking is not suggested. */
+export function isNewbornEvening({ day, rule }: PlanContext, instant: number): boolean {
+  return isNewbornRule(rule) && instant >= day.earliestBedtime;
+}
+
+/** Returns the sleeps that started in the last two days. `sleeps` must be sorted by start. */
+export function getRecentSleeps(sleeps: readonly ClassifiedSleep[], now: number): ClassifiedSleep[] {
+  return sleeps.slice(sleeps.findLastIndex((sleep) => sleep.start < now - 2 * DAY_MS) + 1);
+}
+
 export function createPlanContext({ settings, sleeps, now: exactNow }: PlanInput): PlanContext {
   const now = floorToMinute(exactNow);
-  const recentIndex = sleeps.findLastIndex((sleep) => sleep.start < now - 2 * DAY_MS) + 1;
-  const blocks = getSleepBlocks(sleeps.slice(recentIndex));
+  const blocks = getSleepBlocks(getRecentSleeps(sleeps, now));
   const day = getCurrentDay(settings, blocks.at(-1), now);
   const rule = getScheduleRule(settings, day.date);
   return { settings, sleeps, now, day, rule, blocks, state: getSleepState(blocks.at(-1), day, rule, now) };

@@ -36,6 +36,11 @@ export function getScheduleDay(settings: ScheduleSettings, date: CalendarDate): 
   };
 }
 
+/** Returns the instant halfway from the wake time to the bed window, which separates one night from the next. */
+export function getMidday({ wakeTime, bedWindowStart }: ScheduleDay): number {
+  return (wakeTime + bedWindowStart) / 2;
+}
+
 export function getScheduleDayAt(settings: ScheduleSettings, instant: number): ScheduleDay {
   const day = getScheduleDay(settings, getCalendarDate(instant, settings.timeZone));
   if (instant < day.start) return getScheduleDay(settings, addDays(day.date, -1));

@@ -1,5 +1,6 @@
 import type { EventContent } from '../events/event';
 import { createEventContentSchema, MAX_MERGED_NOTE_LENGTH, MAX_NOTE_LENGTH } from '../events/eventSchema';
+import { truncateNote } from '../events/note';
 import { visitInChunks } from './chunks';
 import type { CsvRecord } from './csvRecords';
 import type { ImportTable } from './importFile';
@@ -25,12 +26,11 @@ interface ParseOptions extends ReadOptions, TableOptions {
   schema: ReturnType<typeof createEventContentSchema>;
 }
 
-function truncateNote(content: EventContent, { layout }: ImportTable): EventContent {
+function applyNoteLimit(content: EventContent, { layout }: ImportTable): EventContent {
   const canBeMerged = layout.format === 'naptide' && content.type === 'sleep';
   const maxLength = canBeMerged ? MAX_MERGED_NOTE_LENGTH : MAX_NOTE_LENGTH;
   if (content.note === null || content.note.length <= maxLength) return content;
-  // The cut must not leave half of a surrogate pair.
-  return { ...content, note: content.note.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '') };
+  return { ...content, note: truncateNote(content.note, maxLength) };
 }
 
 function validateContent(content: EventContent, { schema }: ParseOptions): void {
@@ -50,7 +50,7 @@ function parseRecord(record: CsvRecord, table: ImportTable, options: ParseOption
   if (child && child.id !== options.childId) throw new RowError('otherChild', child.name);
 
   return layout.readEvents(row).map((fullContent) => {
-    const content = truncateNote(fullContent, table);
+    const content = applyNoteLimit(fullContent, table);
     validateContent(content, options);
     return {
       fileName,

@@ -1,4 +1,5 @@
-import { createBaby, createEvent, createSleep, MEMBER, parseTime } from '../../../tests/support/fixtures';
+import { createDiaper } from '../../../tests/support/careEvents';
+import { createBaby, createSleep, MEMBER, parseTime } from '../../../tests/support/fixtures';
 import {
   createHuckleberryCsv,
   generateHuckleberryCsv,
@@ -110,7 +111,7 @@ describe('rows in the same minute', () => {
 
 describe('an event that was logged in both apps', () => {
   it('is not added when the typed one has the same minute and kind', async () => {
-    const typedDiaper = createEvent({ type: 'diaper', time: parseTime('08:00:40'), kind: 'wet', note: null });
+    const typedDiaper = createDiaper('08:00:40');
 
     const plan = await planCsv(createHuckleberryCsv('Diaper,2027-01-09 08:00,,,,,Pee,'), [typedDiaper]);
 

@@ -221,3 +221,23 @@ it('places a bed window that ends after midnight on the next date', () => {
 
   expect(new Date(buildDayPlan(input).bedtime.start).toISOString()).toBe('2027-01-10T00:30:00.000Z');
 });
+
+describe('a confirmed awake gap before the first nap', () => {
+  const confirmedNight = ['yesterday 20:00', '07:00', { isAwakeGapConfirmed: true }];
+
+  it('skips a toddler’s only nap', () => {
+    const { nextSleep } = buildDayPlan(
+      createPlanInput({ ageWeeks: 70, sleeps: [confirmedNight], now: '13:00' }),
+    );
+
+    expect([nextSleep.kind, formatTime(nextSleep.start)]).toEqual(['bedtime', '18:00']);
+  });
+
+  it('keeps the naps of a baby who has several', () => {
+    const { nextSleep } = buildDayPlan(
+      createPlanInput({ ageWeeks: 20, sleeps: [confirmedNight], now: '09:00' }),
+    );
+
+    expect(nextSleep.kind).toBe('nap');
+  });
+});

@@ -5,10 +5,16 @@ import { getMinutesBetween } from '../time/duration';
 import { readDayLog } from './dayLog';
 import type { DayPlan, Projection } from './plan';
 import { createPlanContext, type PlanContext, type PlanInput } from './planContext';
-import { getBedtimeIfSkipped, planExtraNap, projectDay, type ProjectionContext } from './projection';
+import {
+  getBedtimeIfSkipped,
+  planExtraNap,
+  projectDay,
+  projectWithoutNap,
+  type ProjectionContext,
+} from './projection';
 import { getScheduleDay, type ScheduleDay } from './scheduleDay';
 import { isUnloggedSleepLikely } from './sleepBlocks';
-import { createAgeBasedModel } from './sleepModel';
+import { createAgeBasedModel, type Wake } from './sleepModel';
 
 const LONG_OVERDUE_MINUTES = 60;
 const NEXT_DAY_PREVIEW_MINUTES = 120;
@@ -40,6 +46,12 @@ function findUnconfirmedMorningWake({ settings, day, rule, blocks, now }: PlanCo
   return isNearWakeTime && isLongWaking && isLogCurrent ? block.end : null;
 }
 
+/** A caregiver skips a day's only nap by confirming that the baby stays awake after the last sleep. */
+function isOnlyNapSkipped({ rule, model, blocks }: PlanContext & ProjectionContext, lastWake: Wake): boolean {
+  const isOnlyNapNext = rule.naps === 1 && lastWake.napIndex === 0 && model.hasNapAfter(lastWake);
+  return isOnlyNapNext && blocks.at(-1)?.isAwakeGapConfirmed === true;
+}
+
 /** Returns the current day: what was logged, and the naps and bedtime that follow from it. */
 export function buildDayPlan(input: PlanInput): DayPlan {
   const planContext = createPlanContext(input);
@@ -50,10 +62,14 @@ export function buildDayPlan(input: PlanInput): DayPlan {
   const isDaytime = (state.type === 'awake' || state.type === 'napping') && log.loggedBedtime === null;
   const isNight = state.type === 'nightSleep' || state.type === 'nightWaking';
   const earliestStart = isDaytime ? now : lastWake.time;
-  const projection = projectDay(context, lastWake, earliestStart);
+  const isNapSkipped = isDaytime && isOnlyNapSkipped(context, lastWake);
+  const projection = isNapSkipped
+    ? projectWithoutNap(context, lastWake, earliestStart)
+    : projectDay(context, lastWake, earliestStart);
   const naps = log.loggedBedtime === null ? projection.naps : [];
   const [nextNap] = naps;
-  const extraNap = isDaytime && !nextNap ? planExtraNap(context, lastWake, projection.bedtime, now) : null;
+  const extraNap =
+    isDaytime && !nextNap && !isNapSkipped ? planExtraNap(context, lastWake, projection.bedtime, now) : null;
   const isLongOverdue = isDaytime && nextNap && getMinutesBetween(nextNap.dueAt, now) >= LONG_OVERDUE_MINUTES;
 
   return {

@@ -73,6 +73,11 @@ export function projectDay(
   return { naps, bedtime: planBedtime(context, wake, earliestStart, hasDroppedNap), hasDroppedNap };
 }
 
+/** Plans bedtime alone, for a day whose remaining nap is skipped. */
+export function projectWithoutNap(context: ProjectionContext, wake: Wake, earliestStart: number): Projection {
+  return { naps: [], bedtime: planBedtime(context, wake, earliestStart, true), hasDroppedNap: true };
+}
+
 /** Returns the bedtime that applies if the day has one nap fewer than `naps`. */
 export function getBedtimeIfSkipped(
   context: ProjectionContext,

@@ -134,6 +134,17 @@ it('keeps syncing after two resets at once, as when the network and the app retu
   expect(await events.fetchRevisions(collection, diaper.id)).toEqual([diaper]);
 });
 
+it('reports the members when a reset interrupts their first snapshot', async () => {
+  const { babies, events, backend } = await connectOwner();
+  const observer = createObserver();
+  babies.subscribeToMembers(backend.baby.id, observer);
+  await delay(0);
+
+  await events.resetConnection();
+
+  await waitUntil(() => expect(observer.onValue.mock.lastCall?.[0]).toHaveLength(2));
+});
+
 describe('query', () => {
   it('completes when a reset interrupts it', async () => {
     const { events, collection } = await connectOwner();
@@ -143,6 +154,22 @@ describe('query', () => {
     await events.resetConnection();
 
     expect(await load).toEqual({ revisions: [], cursor: 0, importCursor: 0 });
+  });
+
+  it.each([
+    ['a page', ({ events, collection }) => events.fetchPage(collection, 2000, 1)],
+    ['a range', ({ events, collection }) => events.fetchRange(collection, { start: 0, end: 2000 })],
+    ['edited imports', ({ eventImport, collection }) => eventImport.fetchEditedImports(collection)],
+  ])('returns %s when a reset interrupts it', async (_description, fetchRevisions) => {
+    const owner = await connectOwner();
+    const diaper = owner.createDiaper({ id: 'import-event' });
+    await owner.events.writeRevision(diaper);
+    const load = fetchRevisions(owner);
+    await delay(0);
+
+    await owner.events.resetConnection();
+
+    expect(await load).toEqual([diaper]);
   });
 
   it('omits a pending write that the server then refuses', async () => {

@@ -1,12 +1,12 @@
-import { collection, documentId, getDocsFromServer, query, where, writeBatch } from 'firebase/firestore';
+import { documentId, query, where, writeBatch } from 'firebase/firestore';
 
 import { AppError } from '../../domain/errors';
-import type { BabyEvent } from '../../domain/events/event';
 import { SECOND_MS } from '../../domain/time/duration';
 import { IMPORTED_ID_PREFIX } from '../../domain/transfer/eventKeys';
-import { toRevisionWrite } from '../events/firestoreEventService';
+import { getCollectionReference, toRevision, toRevisionWrite } from '../events/revisionDocuments';
 import type { FirebaseClient } from '../firebase/firebaseClient';
 import { rethrowAsAppError } from '../firebase/firebaseErrors';
+import type { FirestoreConnection } from '../firebase/firestoreConnection';
 import type { EventImportService } from './eventImportService';
 
 const COMMIT_TIMEOUT_MS = 30 * SECOND_MS;
@@ -22,18 +22,20 @@ function waitForCommit(commit: Promise<void>): Promise<void> {
   });
 }
 
-export function createFirestoreEventImportService({ firestore }: FirebaseClient): EventImportService {
+export function createFirestoreEventImportService(
+  { firestore }: FirebaseClient,
+  connection: FirestoreConnection,
+): EventImportService {
   return {
-    async fetchEditedImports({ babyId, type }) {
+    async fetchEditedImports(collection) {
       // The single-field index on `source` is ordered by document id, so this needs no composite index.
       const editsQuery = query(
-        collection(firestore, 'babies', babyId, type),
+        getCollectionReference(firestore, collection),
         where('source', '==', 'app'),
         where(documentId(), '>=', IMPORTED_ID_PREFIX),
         where(documentId(), '<', `${IMPORTED_ID_PREFIX}~`),
       );
-      const { docs } = await getDocsFromServer(editsQuery).catch(rethrowAsAppError);
-      return docs.map((snapshot) => snapshot.data() as BabyEvent);
+      return (await connection.fetchDocuments(editsQuery)).map(toRevision);
     },
 
     async writeRevisions(revisions) {

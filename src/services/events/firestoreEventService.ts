@@ -1,50 +1,27 @@
 import {
-  collection,
-  disableNetwork,
   doc,
-  enableNetwork,
-  getDocsFromServer,
   limit,
   onSnapshot,
   orderBy,
   query,
-  serverTimestamp,
   setDoc,
   Timestamp,
-  waitForPendingWrites,
   where,
-  type Firestore,
   type Query,
   type QueryConstraint,
   type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 
 import type { BabyEvent } from '../../domain/events/event';
-import { getRevisionDocumentId } from '../../domain/events/revision';
 import type { FirebaseClient } from '../firebase/firebaseClient';
 import { toAppError } from '../firebase/firebaseErrors';
+import type { FirestoreConnection } from '../firebase/firestoreConnection';
 import type { Observer, Unsubscribe } from '../subscription';
 import type { EventCollection, EventService, RevisionBatch } from './eventService';
-
-function getReference(firestore: Firestore, { babyId, type }: EventCollection) {
-  return collection(firestore, 'babies', babyId, type);
-}
-
-/** Returns the reference and data with which `revision` is stored. */
-export function toRevisionWrite(firestore: Firestore, revision: BabyEvent) {
-  return {
-    reference: doc(getReference(firestore, revision), getRevisionDocumentId(revision)),
-    data: { ...revision, syncedAt: serverTimestamp() },
-  };
-}
+import { getCollectionReference, toRevision, toRevisionWrite } from './revisionDocuments';
 
 function getTimeField({ type }: EventCollection): string {
   return type === 'sleep' ? 'start' : 'time';
-}
-
-function toRevision(snapshot: QueryDocumentSnapshot): BabyEvent {
-  const { syncedAt, ...revision } = snapshot.data();
-  return revision as BabyEvent;
 }
 
 function getCursor(snapshots: QueryDocumentSnapshot[]): number {
@@ -73,29 +50,15 @@ function subscribeToRevisions(revisionQuery: Query, observer: Observer<RevisionB
   );
 }
 
-export function createFirestoreEventService({ firestore }: FirebaseClient): EventService {
-  let lastReset = Promise.resolve();
-
+export function createFirestoreEventService(
+  { firestore }: FirebaseClient,
+  connection: FirestoreConnection,
+): EventService {
   const createQuery = (events: EventCollection, ...constraints: QueryConstraint[]) =>
-    query(getReference(firestore, events), ...constraints);
+    query(getCollectionReference(firestore, events), ...constraints);
 
-  async function fetchDocuments(
-    events: EventCollection,
-    ...constraints: QueryConstraint[]
-  ): Promise<QueryDocumentSnapshot[]> {
-    const precedingReset = lastReset;
-    try {
-      await precedingReset;
-      const { docs, metadata } = await getDocsFromServer(createQuery(events, ...constraints));
-      if (!metadata.hasPendingWrites) return docs;
-      // The SDK lays this device's unacknowledged writes over the result, so the query is repeated after them.
-      await waitForPendingWrites(firestore);
-    } catch (error) {
-      // `resetConnection` aborts a query in flight, which is then repeated.
-      if (lastReset === precedingReset) throw toAppError(error);
-    }
-    return fetchDocuments(events, ...constraints);
-  }
+  const fetchDocuments = (events: EventCollection, ...constraints: QueryConstraint[]) =>
+    connection.fetchDocuments(createQuery(events, ...constraints));
 
   async function fetchCursor(events: EventCollection, source: BabyEvent['source']): Promise<number> {
     return getCursor(
@@ -175,10 +138,6 @@ export function createFirestoreEventService({ firestore }: FirebaseClient): Even
         (error) => observer.onError(toAppError(error)),
       ),
 
-    // Resets run in turn: two `enableNetwork` calls in a row open each stream twice, which crashes the SDK for good.
-    resetConnection() {
-      lastReset = lastReset.then(() => disableNetwork(firestore)).then(() => enableNetwork(firestore));
-      return lastReset;
-    },
+    resetConnection: connection.resetConnection,
   };
 }

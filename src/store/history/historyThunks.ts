@@ -11,7 +11,6 @@ import {
 } from '../../domain/history/historyPage';
 import type { EventCollection } from '../../services/events/eventService';
 import { selectCachedCollection } from '../events/eventSelectors';
-import { retryRead } from '../retryRead';
 import type { AppThunk, RootState } from '../types';
 import { selectCachedEntries, selectOlderLog, selectOlderLogEnd } from './historySelectors';
 import { beginPageLoad, failPageLoad, receivePage } from './historySlice';
@@ -59,7 +58,7 @@ export function loadOlderPage(baby: Baby, filter: HistoryFilter): AppThunk<Promi
     const request = { baby, filter, end: log?.start ?? selectOlderLogEnd(getState(), baby, filter) };
     dispatch(beginPageLoad(request));
     try {
-      const page = await retryRead(() => dispatch(fetchOlderPage(baby, filter, request.end)));
+      const page = await dispatch(fetchOlderPage(baby, filter, request.end));
       dispatch(receivePage({ ...request, page }));
     } catch (error) {
       dispatch(failPageLoad({ ...request, errorCode: getErrorCode(error) }));

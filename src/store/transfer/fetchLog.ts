@@ -2,7 +2,6 @@ import { EVENT_TYPES, getEventTime, type BabyEvent } from '../../domain/events/e
 import type { Interval } from '../../domain/time/duration';
 import type { EventCollection, EventService } from '../../services/events/eventService';
 import { selectOutboxEntries } from '../events/eventSelectors';
-import { retryRead } from '../retryRead';
 import { requireConnection } from '../runtime/runtimeThunks';
 import type { AppThunk } from '../types';
 
@@ -29,13 +28,11 @@ async function fetchPages(
 ): Promise<void> {
   let { end } = interval;
   while (end > interval.start) {
-    const page = await retryRead(() => events.fetchPage(collection, end, PAGE_SIZE));
+    const page = await events.fetchPage(collection, end, PAGE_SIZE);
     if (page.length < PAGE_SIZE) return onPage(page);
     // The page may end among revisions that share one time, so that time is read in full.
     const oldestTime = Math.min(...page.map(getEventTime));
-    const oldest = await retryRead(() =>
-      events.fetchRange(collection, { start: oldestTime, end: oldestTime + 1 }),
-    );
+    const oldest = await events.fetchRange(collection, { start: oldestTime, end: oldestTime + 1 });
     onPage([...page.filter((revision) => getEventTime(revision) > oldestTime), ...oldest]);
     end = oldestTime;
   }

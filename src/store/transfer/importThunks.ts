@@ -4,7 +4,6 @@ import type { Baby } from '../../domain/baby/baby';
 import { EVENT_TYPES, type BabyEvent } from '../../domain/events/event';
 import type { ParsedImport } from '../../domain/transfer/parseTables';
 import { getComparisonRange, planImport, type ImportPlan } from '../../domain/transfer/planImport';
-import { retryRead } from '../retryRead';
 import { selectUserId } from '../runtime/runtimeSlice';
 import { requireConnection } from '../runtime/runtimeThunks';
 import type { AppThunk } from '../types';
@@ -24,7 +23,7 @@ function fetchComparisonLog(
     if (!range) return [];
     const revisions = await dispatch(fetchLog(babyId, range, { signal }));
     const edits = await Promise.all(
-      EVENT_TYPES.map((type) => retryRead(() => eventImport.fetchEditedImports({ babyId, type }))),
+      EVENT_TYPES.map((type) => eventImport.fetchEditedImports({ babyId, type })),
     );
     return revisions.concat(...edits);
   };

@@ -32,15 +32,6 @@ describe('import', () => {
     expect(largestRowLength).toBeLessThan(200_000);
   });
 
-  it('repeats a read that a connection reset has failed', async () => {
-    const { services, dispatch } = await setUpSession();
-    jest.spyOn(services.events, 'fetchPage').mockRejectedValueOnce(new AppError('offline', 'unavailable'));
-
-    const plan = await dispatch(prepareImport(baby, await parseCsv(generateHuckleberryCsv(3))));
-
-    expect(plan.revisions).toHaveLength(3);
-  });
-
   it('stops after the current batch when it is aborted', async () => {
     const { services, dispatch } = await setUpSession();
     const plan = await dispatch(prepareImport(baby, await parseCsv(generateHuckleberryCsv(250))));

@@ -21,6 +21,7 @@ const STATES: Record<string, FamilyOptions> = {
   napping: { now: getTimeToday('13:52'), events: [...morning, createSleepToday('13:18', null)] },
   'consider-waking': { now: getTimeToday('15:25'), events: [...morning, createSleepToday('13:18', null)] },
   overdue: { now: getTimeToday('14:25'), events: morning },
+  'toddler-overdue': { ageWeeks: 110, now: getTimeToday('14:25'), events: [createLastNight()] },
   'bedtime-next': { now: getTimeToday('18:20'), sampleDays: 2 },
   'extra-nap': { now: getTimeToday('15:30'), events: [createLastNight(), ...shortNaps] },
   'evening-nap': {

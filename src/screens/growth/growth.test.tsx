@@ -31,7 +31,12 @@ describe('the stage card', () => {
 
 describe('the nap count in the age guide', () => {
   async function openAgeGuide(scenario = {}) {
-    const services = await renderApp({ now: '07:30', babies: [createBaby({ ageWeeks: 21 })], ...scenario });
+    const services = await renderApp({
+      now: '07:30',
+      babies: [createBaby({ ageWeeks: 21 })],
+      events: [createSleep('yesterday 19:30', '07:00')],
+      ...scenario,
+    });
     await pressButton('Age guide');
     return services;
   }

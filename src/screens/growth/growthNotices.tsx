@@ -134,8 +134,6 @@ const napDropNotice = defineNotice((state, baby) => {
   return change && !selectIsNoticeDismissed(state, getNapDropId(baby, change)) ? change : null;
 }, NapDropCard);
 
-export const growthNotices: Notice[] = [
-  defineNotice(selectUnacknowledgedStageChange, StageChangeCard),
-  suggestionNotice,
-  napDropNotice,
-];
+export const stageChangeNotice = defineNotice(selectUnacknowledgedStageChange, StageChangeCard);
+
+export const napCountNotices: Notice[] = [suggestionNotice, napDropNotice];

@@ -6,11 +6,9 @@ import { suggestGapSleep, type LogGap } from '../../domain/amount/logGaps';
 import type { NextStep } from '../../domain/amount/nextStep';
 import { suggestLastNight } from '../../domain/schedule/missingSleep';
 import { useBaby, useBabySelector } from '../../hooks/useBaby';
-import { useLogFeedback } from '../../hooks/useLogFeedback';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useSleepAnnotation } from '../../hooks/useSleepAnnotation';
 import { selectNextStep } from '../../store/amount/amountSelectors';
 import { selectForgottenSleep, selectSleeps } from '../../store/events/eventSelectors';
-import { saveSleep } from '../../store/events/sleepThunks';
 import { selectPlanInput, selectSchedule } from '../../store/schedule/scheduleSelectors';
 import { useLogSheet } from '../log/LogSheetProvider';
 import { useTextContext, type TextContext } from '../today/textContext';
@@ -42,9 +40,8 @@ function getStepValues(step: NextStep, { formatTime, formatDuration }: TextConte
 
 function useStepActions(step: NextStep): Action[] | undefined {
   const { t } = useTranslation();
-  const { confirmChange } = useLogFeedback();
+  const annotateSleep = useSleepAnnotation();
   const openLogSheet = useLogSheet();
-  const dispatch = useAppDispatch();
   const baby = useBaby();
   const sleeps = useBabySelector(selectSleeps);
   const forgottenSleep = useBabySelector(selectForgottenSleep);
@@ -53,9 +50,7 @@ function useStepActions(step: NextStep): Action[] | undefined {
 
   function confirmAwakeGap(gap: LogGap) {
     const sleep = sleeps.findLast(({ end }) => end === gap.start);
-    if (!sleep) return;
-    const undoChanges = dispatch(saveSleep(baby, { ...sleep, isAwakeGapConfirmed: true }, [sleep]));
-    confirmChange(t('sleepAmount.gapConfirmed'), undoChanges);
+    if (sleep) annotateSleep(sleep, { isAwakeGapConfirmed: true }, t('sleepAmount.gapConfirmed'));
   }
 
   switch (step.type) {

@@ -184,6 +184,22 @@ describe('notices', () => {
     expect(await screen.findByText(/If it’s skipped, bedtime is 18:00/)).toBeVisible();
   });
 
+  it('moves to an early bedtime when a toddler’s nap is skipped', async () => {
+    await renderApp({ now: '14:00', babies: [createBaby({ ageWeeks: 70 })], events: [lastNight] });
+
+    await pressButton('Skip this nap');
+
+    expect(screen.getByLabelText('Bedtime, 18:00, in 4 h')).toBeVisible();
+  });
+
+  it('offers no skip on a day of several naps', async () => {
+    await renderApp({ now: '14:25', events: morning });
+
+    await screen.findByText(/^The nap was due/);
+
+    expect(screen.queryByRole('button', { name: 'Skip this nap' })).toBeNull();
+  });
+
   it('switches the baby to the phone’s zone in one tap', async () => {
     const { server } = await renderApp({ events: morning, locale: { timeZone: 'America/New_York' } });
 

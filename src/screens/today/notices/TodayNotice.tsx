@@ -1,6 +1,6 @@
 import { useBaby, useBabySelector } from '../../../hooks/useBaby';
 import { feedingGuidanceNotice } from '../../advice/feedingGuidanceNotice';
-import { growthNotices } from '../../growth/growthNotices';
+import { napCountNotices, stageChangeNotice } from '../../growth/growthNotices';
 import { articleNotices } from '../../learn/articleNotices';
 import { reminderNotices } from '../../notifications/reminderNotices';
 import { personalizationNotices } from '../../personalization/personalizationNotices';
@@ -19,10 +19,12 @@ const NOTICES: Notice[] = [
   longNapNotice,
   overdueNapNotice,
   timeZoneNotice,
-  ...growthNotices,
+  stageChangeNotice,
   unloggedSleepNotice,
   lastWakeNotice,
+  // Personalized mode also adapts the nap count, so its offer comes first.
   ...personalizationNotices,
+  ...napCountNotices,
   ...reminderNotices,
   ...articleNotices,
 ];

@@ -6,11 +6,10 @@ import { suggestLastSleep } from '../../../domain/schedule/missingSleep';
 import { floorToMinute, type Interval } from '../../../domain/time/duration';
 import { useBaby, useBabySelector } from '../../../hooks/useBaby';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useLogFeedback } from '../../../hooks/useLogFeedback';
+import { useSleepAnnotation } from '../../../hooks/useSleepAnnotation';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { dismissNotice, selectIsNoticeDismissed } from '../../../store/account/accountSlice';
 import { selectForgottenSleep, selectSleeps } from '../../../store/events/eventSelectors';
-import { saveSleep } from '../../../store/events/sleepThunks';
 import { selectLogPrompts } from '../../../store/schedule/promptSelectors';
 import { selectIsNight, selectPlanInput, selectSchedule } from '../../../store/schedule/scheduleSelectors';
 import { useLogSheet } from '../../log/LogSheetProvider';
@@ -51,17 +50,13 @@ const getMorningWakeId = (baby: Baby, wake: number) => `morningWake:${baby.id}:$
 function MorningWakeCard({ subject: wake }: { subject: number }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const { confirmSleepChange } = useLogFeedback();
+  const annotateSleep = useSleepAnnotation();
   const dispatch = useAppDispatch();
   const baby = useBaby();
   const sleep = useSleepEndingAt(wake);
 
   function confirmMorningWake() {
-    if (!sleep) return;
-    confirmSleepChange(
-      t('today.notice.morningWake.done'),
-      dispatch(saveSleep(baby, { ...sleep, isMorningWake: true }, [sleep])),
-    );
+    if (sleep) annotateSleep(sleep, { isMorningWake: true }, t('today.notice.morningWake.done'));
   }
 
   return (
@@ -90,7 +85,7 @@ const getGapId = (baby: Baby, gap: Interval) => `unloggedSleep:${baby.id}:${gap.
 function UnloggedSleepCard({ subject: gap }: { subject: Interval }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const { confirmSleepChange } = useLogFeedback();
+  const annotateSleep = useSleepAnnotation();
   const openLogSheet = useLogSheet();
   const dispatch = useAppDispatch();
   const baby = useBaby();
@@ -99,10 +94,7 @@ function UnloggedSleepCard({ subject: gap }: { subject: Interval }) {
 
   function confirmAwakeGap() {
     if (!previousSleep) return void dispatch(dismissNotice(getGapId(baby, gap)));
-    const undoChanges = dispatch(
-      saveSleep(baby, { ...previousSleep, isAwakeGapConfirmed: true }, [previousSleep]),
-    );
-    confirmSleepChange(t('today.notice.unloggedSleep.done'), undoChanges);
+    annotateSleep(previousSleep, { isAwakeGapConfirmed: true }, t('today.notice.unloggedSleep.done'));
   }
 
   return (

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { NoticeCard } from '../../../components/NoticeCard';
 import { getMinutesBetween } from '../../../domain/time/duration';
-import { useBaby } from '../../../hooks/useBaby';
+import { useBaby, useBabySelector } from '../../../hooks/useBaby';
+import { useSleepAnnotation } from '../../../hooks/useSleepAnnotation';
+import { selectSleeps } from '../../../store/events/eventSelectors';
 import { selectDayPlan, selectSchedule } from '../../../store/schedule/scheduleSelectors';
 import { useLogSheet } from '../../log/LogSheetProvider';
 import { useTextContext } from '../textContext';
@@ -28,19 +30,32 @@ interface OverdueNap {
   dueAt: number;
   plannedEnd: number;
   bedtimeIfSkipped: number;
+  /** Only the day's single nap can be skipped. With more naps, the next one moves with the clock. */
+  canSkip: boolean;
 }
 
-function OverdueNapCard({ subject: { dueAt, plannedEnd, bedtimeIfSkipped } }: { subject: OverdueNap }) {
+function OverdueNapCard({ subject }: { subject: OverdueNap }) {
+  const { dueAt, plannedEnd, bedtimeIfSkipped, canSkip } = subject;
   const { t, now, formatTime, formatDuration } = useTextContext();
   const openLogSheet = useLogSheet();
+  const annotateSleep = useSleepAnnotation();
+  const lastSleep = useBabySelector(selectSleeps).findLast(({ end }) => end !== null);
+
   const addNap = () =>
     openLogSheet({ type: 'sleep', initialTimes: { start: dueAt, end: Math.min(plannedEnd, now) } });
+  const actions = [{ label: t('today.notice.addNap'), onPress: addNap }];
+  if (canSkip && lastSleep) {
+    const skipNap = () =>
+      annotateSleep(lastSleep, { isAwakeGapConfirmed: true }, t('today.notice.overdueNap.skipped'));
+    actions.push({ label: t('today.notice.overdueNap.skip'), onPress: skipNap });
+  }
+
   return (
     <NoticeCard
       icon="clock-alert-outline"
       title={t('today.notice.overdueNap.title', { duration: formatDuration(getMinutesBetween(dueAt, now)) })}
       message={t('today.notice.overdueNap.message', { time: formatTime(bedtimeIfSkipped) })}
-      actions={[{ label: t('today.notice.addNap'), onPress: addNap }]}
+      actions={actions}
     />
   );
 }
@@ -53,5 +68,6 @@ export const overdueNapNotice = defineNotice((state, baby): OverdueNap | null =>
     dueAt: nap.dueAt,
     plannedEnd: nap.dueAt + (nap.end - nap.start),
     bedtimeIfSkipped: plan.bedtimeIfSkipped,
+    canSkip: plan.rule.naps === 1 && nap.napIndex === 0,
   };
 }, OverdueNapCard);

@@ -8,6 +8,12 @@ export const browserDeviceService: DeviceService = {
   ...expoDeviceService,
   getLocale: () => ({ ...expoDeviceService.getLocale(), ...readPreviewSettings().locale }),
   subscribeToBackButton: () => () => {},
+  // Every visibility event counts, so that a test can announce changed preview settings.
+  subscribeToAppState(listener) {
+    const reportVisibility = () => listener(!document.hidden);
+    document.addEventListener('visibilitychange', reportVisibility);
+    return () => document.removeEventListener('visibilitychange', reportVisibility);
+  },
   playHaptic: () => {},
   shareText: (text) => navigator.clipboard.writeText(text),
   openSystemSettings: async () => console.info('A phone opens the system settings here.'),

@@ -3,14 +3,9 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { disableNetwork, setLogLevel } from 'firebase/firestore';
 
 import { compactEvent } from '../../functions/src/events/removeSupersededRevisions';
-import { createSleepContent } from '../../src/domain/events/event';
-import { HOUR_MS } from '../../src/domain/time/duration';
-import { selectRunningSleep, selectSleepEvents } from '../../src/store/events/eventSelectors';
-import { toggleSleep } from '../../src/store/events/sleepThunks';
 import { closeEmulatorClients, createSignedInClient } from '../support/emulatorClient';
 import { createEvent } from '../support/fixtures';
 import { createEmulatorBackend, waitUntil } from './emulatorBackend';
-import { createTestDevice } from './testDevice';
 
 /** How long a test waits to conclude that the SDK reports nothing. */
 const SILENCE_MS = 500;
@@ -32,29 +27,6 @@ const getReceivedRevisions = ({ onValue }) => onValue.mock.calls.flatMap(([batch
 // The SDK logs each refused write.
 beforeAll(() => setLogLevel('silent'));
 afterAll(closeEmulatorClients);
-
-it('lets an offline member end the sleep that the owner started', async () => {
-  const backend = await createEmulatorBackend();
-  const ownerPhone = await createTestDevice(backend, backend.owner);
-  const memberPhone = await createTestDevice(backend, backend.member);
-  try {
-    await ownerPhone.logEvent(createSleepContent(Date.now() - HOUR_MS, null));
-    await waitUntil(() => expect(memberPhone.select(selectRunningSleep)).toBeDefined());
-
-    await memberPhone.setIsOnline(false);
-    memberPhone.getStore().dispatch(toggleSleep(backend.baby));
-    await memberPhone.restartApp();
-    await memberPhone.setIsOnline(true);
-
-    await waitUntil(() =>
-      expect(ownerPhone.select(selectSleepEvents)).toMatchObject([
-        { end: expect.any(Number), loggedBy: backend.owner.id, updatedBy: backend.member.id },
-      ]),
-    );
-  } finally {
-    await Promise.all([ownerPhone.closeApp(), memberPhone.closeApp()]);
-  }
-});
 
 describe('permission-denied', () => {
   it('follows a stale write', async () => {
@@ -170,6 +142,18 @@ describe('query', () => {
     await owner.events.resetConnection();
 
     expect(await load).toEqual([diaper]);
+  });
+
+  it('completes when equal queries overlap a pending write', async () => {
+    const { events, collection, createDiaper } = await connectOwner();
+    const diaper = createDiaper();
+
+    const [, ...loads] = await Promise.all([
+      events.writeRevision(diaper),
+      ...[1, 2, 3].map(() => events.fetchInitial(collection, 0)),
+    ]);
+
+    expect(loads.map(({ revisions }) => revisions)).toEqual([[diaper], [diaper], [diaper]]);
   });
 
   it('omits a pending write that the server then refuses', async () => {

@@ -2,6 +2,7 @@ import {
   disableNetwork,
   enableNetwork,
   getDocsFromServer,
+  queryEqual,
   waitForPendingWrites,
   type Firestore,
   type Query,
@@ -18,9 +19,10 @@ export interface FirestoreConnection {
 
 /** Create one per `firestore`, because it orders all resets and queries. */
 export function createFirestoreConnection(firestore: Firestore): FirestoreConnection {
+  const runningReads = new Set<{ query: Query; result: Promise<unknown> }>();
   let lastReset = Promise.resolve();
 
-  async function fetchDocuments(query: Query): Promise<QueryDocumentSnapshot[]> {
+  async function readFromServer(query: Query): Promise<QueryDocumentSnapshot[]> {
     const precedingReset = lastReset;
     try {
       await precedingReset;
@@ -32,7 +34,19 @@ export function createFirestoreConnection(firestore: Firestore): FirestoreConnec
       // `resetConnection` aborts a query in flight, which is then repeated.
       if (lastReset === precedingReset) throw toAppError(error);
     }
-    return fetchDocuments(query);
+    return readFromServer(query);
+  }
+
+  // Equal queries run in turn. Together they would keep one SDK view alive, whose stale `hasPendingWrites`
+  // would make all of them repeat forever.
+  function fetchDocuments(query: Query): Promise<QueryDocumentSnapshot[]> {
+    const equalReads = [...runningReads].filter((other) => queryEqual(other.query, query));
+    const result = Promise.allSettled(equalReads.map((other) => other.result)).then(() =>
+      readFromServer(query),
+    );
+    const read = { query, result };
+    runningReads.add(read);
+    return result.finally(() => runningReads.delete(read));
   }
 
   // Resets run in turn: two `enableNetwork` calls in a row open each stream twice, which crashes the SDK permanently.

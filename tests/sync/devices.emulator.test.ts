@@ -1,0 +1,32 @@
+import { createSleepContent } from '../../src/domain/events/event';
+import { HOUR_MS } from '../../src/domain/time/duration';
+import { selectRunningSleep, selectSleepEvents } from '../../src/store/events/eventSelectors';
+import { toggleSleep } from '../../src/store/events/sleepThunks';
+import { closeEmulatorClients } from '../support/emulatorClient';
+import { createEmulatorBackend, waitUntil } from './emulatorBackend';
+import { createTestDevice } from './testDevice';
+
+afterAll(closeEmulatorClients);
+
+it('lets an offline member end the sleep that the owner started', async () => {
+  const backend = await createEmulatorBackend();
+  const ownerPhone = await createTestDevice(backend, backend.owner);
+  const memberPhone = await createTestDevice(backend, backend.member);
+  try {
+    await ownerPhone.logEvent(createSleepContent(Date.now() - HOUR_MS, null));
+    await waitUntil(() => expect(memberPhone.select(selectRunningSleep)).toBeDefined());
+
+    await memberPhone.setIsOnline(false);
+    memberPhone.getStore().dispatch(toggleSleep(backend.baby));
+    await memberPhone.restartApp();
+    await memberPhone.setIsOnline(true);
+
+    await waitUntil(() =>
+      expect(ownerPhone.select(selectSleepEvents)).toMatchObject([
+        { end: expect.any(Number), loggedBy: backend.owner.id, updatedBy: backend.member.id },
+      ]),
+    );
+  } finally {
+    await Promise.all([ownerPhone.closeApp(), memberPhone.closeApp()]);
+  }
+});

@@ -21,12 +21,19 @@ import { readPreviewSettings } from './previewSettings';
 export function createBrowserProps(): { services: Services; inputs: NativeInputs } {
   const client = createFirebaseClient(EMULATOR_FIREBASE_OPTIONS, browserLocalPersistence);
   connectEmulators(client, location.hostname);
+  const { events, ...firebaseServices } = createFirebaseServices(client);
+
+  async function resetConnection() {
+    if (!readPreviewSettings().shouldKeepConnection) await events.resetConnection();
+  }
+
   return {
     services: {
-      ...createFirebaseServices(client),
+      ...firebaseServices,
       billing: createFakeBilling(client),
       clock: { getNow: () => Date.now() + (readPreviewSettings().clockOffsetMs ?? 0) },
       device: browserDeviceService,
+      events: { ...events, resetConnection },
       files: createBrowserFileService(),
       network: browserNetworkService,
       notifications: createBrowserNotificationService(),

@@ -8,6 +8,8 @@ export interface PreviewSettings {
   locale?: Partial<DeviceLocale>;
   notificationPermission?: 'granted' | 'denied' | 'undetermined';
   canScheduleExactAlarms?: boolean;
+  /** Skips connection resets, for a simulated foreground event that only changes the locale. */
+  shouldKeepConnection?: boolean;
   isDevPanelHidden?: boolean;
 }
 

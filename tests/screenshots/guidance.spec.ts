@@ -82,6 +82,11 @@ test('guidance: short days', async ({ page }) => {
     ),
   ]);
   await openFamily(page, { ageWeeks: 56, now: getTimeToday('08:10'), events });
+  await captureScreen(page, 'usual-times-offer');
+  await expect(async () => {
+    await pressButton(page, 'Not now');
+    await expect(page.getByText('Time for 1 nap a day?')).toBeVisible({ timeout: 2000 });
+  }).toPass();
   await captureScreen(page, 'growth-suggestion');
   await pressButton(page, /^Sleep, last 24/);
   await captureFullScreen(page, 'amount-under');

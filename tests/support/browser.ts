@@ -29,11 +29,10 @@ export const createLastNight = (end = '07:00') =>
 export async function updatePreviewSettings(page: Page, changes: PreviewSettings) {
   await page.evaluate(
     ([key, values]) => {
-      localStorage.setItem(
-        key,
-        JSON.stringify({ ...JSON.parse(localStorage.getItem(key) ?? '{}'), ...values }),
-      );
+      const settings = { ...JSON.parse(localStorage.getItem(key) ?? '{}'), ...values };
+      localStorage.setItem(key, JSON.stringify(settings));
       document.dispatchEvent(new Event('visibilitychange'));
+      localStorage.setItem(key, JSON.stringify({ ...settings, shouldKeepConnection: false }));
     },
     [PREVIEW_SETTINGS_KEY, changes] as const,
   );

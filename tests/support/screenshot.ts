@@ -23,7 +23,10 @@ async function applyVariant(
 ) {
   await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
-  await updatePreviewSettings(page, { locale: { languageTags: [languageTag], uses24HourClock } });
+  await updatePreviewSettings(page, {
+    locale: { languageTags: [languageTag], uses24HourClock },
+    shouldKeepConnection: true,
+  });
   await page.waitForTimeout(SETTLE_MS);
 }
 

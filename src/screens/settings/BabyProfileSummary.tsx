@@ -18,7 +18,7 @@ export function BabyProfileSummary() {
     <>
       <NoticeCard icon="account-key-outline" tone="nap" title={t('settings.baby.readOnly')} />
       <ListGroup>
-        <ListRow title={t('babySetup.name')} value={baby.name} />
+        <ListRow title={t('babySetup.name')} subtitle={baby.name} />
         <ListRow title={t('babySetup.birthDate')} value={formatDate(baby.birthDate, 'withYear')} />
         {baby.dueDate !== null && (
           <ListRow title={t('settings.baby.dueDate')} value={formatDate(baby.dueDate, 'withYear')} />

@@ -75,8 +75,17 @@ export const selectDiapers = createEventsSelector('diaper');
 
 const selectCombinedSleeps = createBabySelector([selectSleepEvents], combineSleeps);
 
+const selectHasOpenSleep = createBabySelector([selectCombinedSleeps], (sleeps) =>
+  sleeps.some(({ end }) => end === null),
+);
+
+/** Only an open sleep's kind depends on the time, so the clock's tick reclassifies nothing without one. */
+function selectClassificationTime(state: RootState, baby: Baby): number {
+  return selectHasOpenSleep(state, baby) ? selectNow(state) : 0;
+}
+
 export const selectSleeps = createBabyListSelector(
-  [selectCombinedSleeps, selectBabyArgument, selectNow],
+  [selectCombinedSleeps, selectBabyArgument, selectClassificationTime],
   (sleeps, baby, now): Sleep[] => classifySleeps(sleeps, baby, now),
 );
 

@@ -55,7 +55,9 @@ function getNextSleepContent(sleep: PlannedSleep, plan: DayPlan, context: TextCo
       isAccented: true,
     },
     footer: isEstimate
-      ? t('today.hero.estimate', { time: formatTime(plan.morningWake.time) })
+      ? t(plan.unloggedGap ? 'today.hero.gapEstimate' : 'today.hero.estimate', {
+          time: formatTime(plan.morningWake.time),
+        })
       : summarizeReason(sleep, plan, context),
     arc: getArc(plan, context),
   };

@@ -29,7 +29,7 @@ export function TimelineRail({ time, endTime, dot }: TimelineRailProps) {
 
   return (
     <Row align="stretch">
-      <Column align="flex-end" justify="center" style={{ width: (uses24HourClock ? 44 : 62) * fontScale }}>
+      <Column align="flex-end" justify="center" style={{ width: (uses24HourClock ? 46 : 68) * fontScale }}>
         {time !== undefined && (
           <Text {...timeProps} variant={uses24HourClock ? 'bodyStrong' : 'captionStrong'}>
             {time}

@@ -23,6 +23,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'tests/acceptance' },
+    { name: 'bench', testDir: 'bench', testMatch: '*.browser.bench.ts', workers: 1 },
     { name: 'screenshots', testDir: 'tests/screenshots', use: { deviceScaleFactor: 1.5 } },
   ],
   webServer: { command: 'tsx dev/server/servePreview.ts', url: baseURL, timeout: 900_000 },

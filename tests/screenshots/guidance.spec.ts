@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { createSleepContent } from '../../src/domain/events/event';
 import { addDays } from '../../src/domain/time/calendar';

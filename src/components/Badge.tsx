@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Tone } from '../theme/colors';
@@ -14,7 +15,7 @@ interface BadgeProps {
   isFilled?: boolean;
 }
 
-export function Badge({ label, tone, icon, isFilled }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone, icon, isFilled }: BadgeProps) {
   const { colors, tints } = useTheme();
   const color = isFilled ? 'onPrimary' : tone;
   return (
@@ -25,7 +26,7 @@ export function Badge({ label, tone, icon, isFilled }: BadgeProps) {
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import type { Tone } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { radii, sizes, spacing } from '../theme/tokens';
@@ -19,6 +20,10 @@ export function Chip({ label, onPress, isSelected, tone = 'neutral', icon }: Chi
   const { colors, tints } = useTheme();
   const color = isSelected ? 'onPrimary' : tone;
   const selectedBackground = colors[tone === 'neutral' ? 'primary' : tone];
+  const appearance = {
+    backgroundColor: isSelected ? selectedBackground : tints[tone],
+    paddingHorizontal: spacing[useIsCompactLayout() ? 'sm' : 'md'] + spacing.xxs,
+  };
   return (
     <Touchable
       role="radio"
@@ -27,7 +32,7 @@ export function Chip({ label, onPress, isSelected, tone = 'neutral', icon }: Chi
       onPress={onPress}
       style={styles.target}
     >
-      <Row gap="xs" style={[styles.chip, { backgroundColor: isSelected ? selectedBackground : tints[tone] }]}>
+      <Row gap="xs" style={[styles.chip, appearance]}>
         {icon && <Icon name={icon} size={18} color={color} />}
         <Text variant="bodyStrong" color={color}>
           {label}
@@ -39,10 +44,5 @@ export function Chip({ label, onPress, isSelected, tone = 'neutral', icon }: Chi
 
 const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
-  chip: {
-    minHeight: 38,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.md + spacing.xxs,
-    borderRadius: radii.pill,
-  },
+  chip: { minHeight: 38, justifyContent: 'center', borderRadius: radii.pill },
 });

@@ -1,12 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { spacing } from '../theme/tokens';
 import { Button, type Action } from './Button';
 import type { IconName } from './Icon';
 import { MoonIllustration } from './illustrations/MoonIllustration';
+import { IntroText } from './IntroText';
 import { Column } from './Layout';
-import { Text } from './Text';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -17,19 +18,16 @@ interface EmptyStateProps {
 
 /** The empty, error, offline or locked state of a screen: an illustration, one sentence and one action. */
 export function EmptyState({ icon, title, message, action, children }: PropsWithChildren<EmptyStateProps>) {
+  const gap = useIsCompactLayout() ? 'lg' : 'xl';
   return (
-    <Column gap="xl" align="center" justify="center" style={styles.container}>
+    <Column
+      gap={gap}
+      align="center"
+      justify="center"
+      style={[styles.container, { paddingVertical: spacing[gap] }]}
+    >
       <MoonIllustration icon={icon} />
-      <Column gap="sm">
-        {title !== undefined && (
-          <Text role="heading" variant="heading" align="center">
-            {title}
-          </Text>
-        )}
-        <Text color="textSecondary" align="center">
-          {message}
-        </Text>
-      </Column>
+      <IntroText title={title} titleVariant="heading" message={message} />
       <Column gap="sm" style={styles.actions}>
         {action && <Button {...action} />}
         {children}
@@ -39,6 +37,6 @@ export function EmptyState({ icon, title, message, action, children }: PropsWith
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+  container: { flexGrow: 1, paddingHorizontal: spacing.lg },
   actions: { minWidth: 220, maxWidth: '100%' },
 });

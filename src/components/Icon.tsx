@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
@@ -11,7 +12,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({ name, size = 22, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'text' }: IconProps) {
   const { colors } = useTheme();
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

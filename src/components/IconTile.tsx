@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { applyOpacity, type Tone } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { radii } from '../theme/tokens';
@@ -10,7 +12,7 @@ export interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon, tone, size = 40 }: IconTileProps) {
+export const IconTile = memo(function IconTile({ icon, tone, size = 40 }: IconTileProps) {
   const { colors } = useTheme();
   const backgroundColor = applyOpacity(colors[tone], 0.13);
   return (
@@ -22,4 +24,4 @@ export function IconTile({ icon, tone, size = 40 }: IconTileProps) {
       <Icon name={icon} color={tone} size={size * 0.58} />
     </Column>
   );
-}
+});

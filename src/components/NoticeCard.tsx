@@ -1,16 +1,18 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import type { Tone } from '../theme/colors';
-import { spacing } from '../theme/tokens';
+import { sizes, spacing } from '../theme/tokens';
 import { Button, type Action } from './Button';
 import { Card } from './Card';
+import { DismissButton } from './DismissButton';
 import { Icon, type IconName } from './Icon';
-import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
 import { ItemText } from './ItemText';
 import { Row } from './Layout';
+import { Touchable } from './Touchable';
 
 interface NoticeCardProps {
   icon: IconName;
@@ -19,7 +21,7 @@ interface NoticeCardProps {
   message?: string;
   /** The first action is the primary one. */
   actions?: Action[];
-  /** Makes the whole card a link. Do not combine it with `actions` or `onDismiss`. */
+  /** Makes the card a link. Do not combine it with `actions`. */
   onPress?: () => void;
   onDismiss?: () => void;
 }
@@ -35,20 +37,32 @@ export function NoticeCard({
   children,
 }: PropsWithChildren<NoticeCardProps>) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
+  const summary = (
+    <>
+      <View style={styles.tile}>
+        <IconTile icon={icon} tone={tone} size={isCompact ? 32 : 40} />
+      </View>
+      <ItemText title={title} subtitle={message} />
+    </>
+  );
+
+  // Screen readers cannot reach a button inside a button, so the link excludes the dismiss button.
   return (
-    <Card tone={tone} onPress={onPress} style={styles.card}>
+    <Card tone={tone} onPress={onDismiss ? undefined : onPress} style={styles.card}>
       <Row gap="md">
-        <IconTile icon={icon} tone={tone} />
-        <ItemText title={title} subtitle={message} />
-        {onPress && <Icon name="chevron-right" />}
+        {onPress && onDismiss ? (
+          <Touchable onPress={onPress} style={styles.link}>
+            {summary}
+          </Touchable>
+        ) : (
+          summary
+        )}
+        {onPress && !onDismiss && <Icon name="chevron-right" />}
         {onDismiss && (
-          <IconButton
-            icon="close"
-            label={t('common.dismiss')}
-            color="textSecondary"
-            hasBackground={false}
-            onPress={onDismiss}
-          />
+          <View style={styles.dismiss}>
+            <DismissButton label={t('common.dismiss')} onPress={onDismiss} />
+          </View>
         )}
       </Row>
       {children}
@@ -71,5 +85,14 @@ export function NoticeCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md + spacing.xxs },
+  tile: { alignSelf: 'flex-start' },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  dismiss: { marginLeft: -spacing.sm, marginRight: -spacing.md },
   action: { flexGrow: 1 },
 });

@@ -2,28 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../theme/tokens';
-import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { ItemText, type ItemTextProps } from './ItemText';
+import { Row } from './Layout';
 
-interface SectionHeaderProps {
-  title: string;
-  subtitle?: string;
-  trailing?: ReactNode;
-}
-
-export function SectionHeader({ title, subtitle, trailing }: SectionHeaderProps) {
+export function SectionHeader({ trailing, ...text }: ItemTextProps & { trailing?: ReactNode }) {
   return (
     <Row canWrap justify="space-between" style={styles.header}>
-      <Column style={styles.titles}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
-      </Column>
+      <ItemText {...text} isHeading style={styles.text} />
       {trailing}
     </Row>
   );
@@ -31,5 +16,5 @@ export function SectionHeader({ title, subtitle, trailing }: SectionHeaderProps)
 
 const styles = StyleSheet.create({
   header: { marginTop: spacing.xs, columnGap: spacing.md },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  text: { flexBasis: 150 },
 });

@@ -9,10 +9,9 @@ interface SwitchRowProps extends ItemTextProps {
   leading?: ReactNode;
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
     <ListRow
@@ -22,7 +21,6 @@ export function SwitchRow({ value, onChange, isDisabled, ...row }: SwitchRowProp
           aria-label={row.title}
           value={value}
           onValueChange={onChange}
-          disabled={isDisabled}
           thumbColor={colors.onSky}
           trackColor={{ false: colors.borderStrong, true: colors.primary }}
         />

@@ -13,3 +13,9 @@ export const EVENT_APPEARANCE: Record<EventContent['kind'], Pick<IconTileProps, 
   dirty: { icon: 'diaper-outline', tone: 'diaper' },
   both: { icon: 'diaper-outline', tone: 'diaper' },
 };
+
+export const EVENT_TYPE_APPEARANCE = {
+  sleep: EVENT_APPEARANCE.nap,
+  feeding: EVENT_APPEARANCE.bottle,
+  diaper: EVENT_APPEARANCE.wet,
+};

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,8 +19,41 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   More: 'dots-horizontal',
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  name: keyof TabParamList;
+  isSelected: boolean;
+}
+
+const Tab = memo(function Tab({ routeKey, name, isSelected, navigation }: TabProps) {
   const { t } = useTranslation();
+  const label = t(`common.tabs.${name}`);
+  const color = isSelected ? 'primary' : 'textSecondary';
+
+  function selectTab() {
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  // As in the tab bars of iOS, the label keeps its size and a long press shows it enlarged.
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={selectTab}
+      style={styles.tab}
+    >
+      <Icon name={TAB_ICONS[name]} size={25} color={color} />
+      <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
   const appearance = {
     backgroundColor: colors.surface,
@@ -29,29 +63,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <Row role="tablist" style={[styles.bar, appearance]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParamList;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primary' : 'textSecondary';
-        function selectTab() {
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          navigation.navigate(name);
-        }
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            <Icon name={TAB_ICONS[name]} size={25} color={color} />
-            <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
-              {t(`common.tabs.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <Tab
+          key={key}
+          routeKey={key}
+          name={name as keyof TabParamList}
+          isSelected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </Row>
   );
 }

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { useTheme } from '../../theme/theme';
 import { MOON_PATH } from './shapes';
 
 /** With `hasHalo` the crescent takes the middle 40% of `size`. */
-export function Moon({ size, hasHalo }: { size: number; hasHalo?: boolean }) {
+export const Moon = memo(function Moon({ size, hasHalo }: { size: number; hasHalo?: boolean }) {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={size} height={size} viewBox={hasHalo ? '-75 -75 250 250' : '0 0 100 100'}>
@@ -17,4 +18,4 @@ export function Moon({ size, hasHalo }: { size: number; hasHalo?: boolean }) {
       <Path d={MOON_PATH} fill={colors.accent} />
     </Svg>
   );
-}
+});

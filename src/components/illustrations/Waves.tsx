@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -11,7 +12,7 @@ interface WavesProps {
 }
 
 /** Waves along the bottom edge of the parent. */
-export function Waves({ height, frontColor }: WavesProps) {
+export const Waves = memo(function Waves({ height, frontColor }: WavesProps) {
   const { colors, scheme } = useTheme();
   const [back, middle, front] = WAVE_PATHS;
   const solidOpacity = scheme === 'dark' ? 0.4 : 1;
@@ -25,7 +26,7 @@ export function Waves({ height, frontColor }: WavesProps) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   waves: { position: 'absolute', left: 0, right: 0, bottom: -1, pointerEvents: 'none' },

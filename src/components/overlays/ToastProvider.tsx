@@ -8,7 +8,8 @@ import { createRequiredContext } from '../../hooks/createRequiredContext';
 import { useTheme } from '../../theme/theme';
 import { MOTION_DURATION_MS, radii, sizes, spacing } from '../../theme/tokens';
 import type { Action } from '../Button';
-import { Column } from '../Layout';
+import { ItemText } from '../ItemText';
+import { Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -32,18 +33,11 @@ function Toast({ message, detail, action, onHide }: ToastOptions & { onHide: () 
   return (
     <Animated.View
       entering={FadeIn.duration(MOTION_DURATION_MS)}
-      style={[styles.toast, { bottom, backgroundColor: colors.sleepButton, boxShadow: shadows.floating }]}
+      style={[styles.toast, { bottom, backgroundColor: colors.toast, boxShadow: shadows.floating }]}
     >
-      <Column accessible role="status" isFlexible>
-        <Text variant="bodyStrong" color="onSky">
-          {message}
-        </Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="onSkySecondary">
-            {detail}
-          </Text>
-        )}
-      </Column>
+      <Row accessible role="status" isFlexible>
+        <ItemText title={message} subtitle={detail} titleColor="onSky" subtitleColor="onSkySecondary" />
+      </Row>
       {action && (
         <Touchable
           style={styles.action}

@@ -5,8 +5,8 @@ import { applyOpacity, type Tone } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
 import { Icon, type IconName } from '../Icon';
+import { IntroText } from '../IntroText';
 import { Column } from '../Layout';
-import { Text } from '../Text';
 
 interface ScreenIntroProps {
   icon: IconName;
@@ -27,12 +27,7 @@ export function ScreenIntro({ icon, tone = 'nap', title, message }: ScreenIntroP
           <Icon name={icon} size={36} color={tone} />
         </Column>
       )}
-      <Text role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
-        {title}
-      </Text>
-      <Text color="textSecondary" align="center">
-        {message}
-      </Text>
+      <IntroText title={title} titleVariant={isCompact ? 'heading' : 'title'} message={message} />
     </Column>
   );
 }

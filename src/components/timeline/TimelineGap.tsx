@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
@@ -6,7 +7,13 @@ import { Text } from '../Text';
 import { TimelineRail } from './TimelineRail';
 
 /** The awake time between two timeline rows. */
-export function TimelineGap({ label, isCurrent }: { label: string; isCurrent?: boolean }) {
+export const TimelineGap = memo(function TimelineGap({
+  label,
+  isCurrent,
+}: {
+  label: string;
+  isCurrent?: boolean;
+}) {
   return (
     <Row align="stretch">
       <TimelineRail />
@@ -19,7 +26,7 @@ export function TimelineGap({ label, isCurrent }: { label: string; isCurrent?: b
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   label: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs + spacing.xxs },

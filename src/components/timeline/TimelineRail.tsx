@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useStore';
@@ -5,7 +6,7 @@ import { selectUses24HourClock } from '../../store/preferences/preferenceSelecto
 import type { Tone } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { FIXED_LAYOUT_FONT_SCALE } from '../../theme/tokens';
-import { Column, Row } from '../Layout';
+import { Column } from '../Layout';
 import { Text } from '../Text';
 
 const DOT_SIZE = 12;
@@ -13,14 +14,21 @@ const DOT_SIZE = 12;
 interface TimelineRailProps {
   time?: string;
   endTime?: string;
-  dot?: { tone: Tone; isFilled: boolean };
+  dotTone?: Tone;
+  isDotFilled?: boolean;
 }
 
-/** The times and the vertical line on the left of a timeline row. */
-export function TimelineRail({ time, endTime, dot }: TimelineRailProps) {
+/** The times and the vertical line on the left of a timeline row, which must stretch its children. */
+export const TimelineRail = memo(function TimelineRail({
+  time,
+  endTime,
+  dotTone,
+  isDotFilled,
+}: TimelineRailProps) {
   const { colors } = useTheme();
   const uses24HourClock = useAppSelector(selectUses24HourClock);
   const fontScale = Math.min(useWindowDimensions().fontScale, FIXED_LAYOUT_FONT_SCALE);
+  const dotColor = dotTone && colors[dotTone];
   const timeProps = {
     isTabular: uses24HourClock,
     numberOfLines: 1,
@@ -28,8 +36,8 @@ export function TimelineRail({ time, endTime, dot }: TimelineRailProps) {
   };
 
   return (
-    <Row align="stretch">
-      <Column align="flex-end" justify="center" style={{ width: (uses24HourClock ? 46 : 68) * fontScale }}>
+    <>
+      <Column align="flex-end" justify="center" style={{ width: (uses24HourClock ? 46 : 62) * fontScale }}>
         {time !== undefined && (
           <Text {...timeProps} variant={uses24HourClock ? 'bodyStrong' : 'captionStrong'}>
             {time}
@@ -43,21 +51,18 @@ export function TimelineRail({ time, endTime, dot }: TimelineRailProps) {
       </Column>
       <Column align="center" justify="center" style={styles.track}>
         <View style={[styles.line, { backgroundColor: colors.border }]} />
-        {dot && (
+        {dotColor && (
           <View
             style={[
               styles.dot,
-              {
-                borderColor: colors[dot.tone],
-                backgroundColor: colors[dot.isFilled ? dot.tone : 'background'],
-              },
+              { borderColor: dotColor, backgroundColor: isDotFilled ? dotColor : colors.background },
             ]}
           />
         )}
       </Column>
-    </Row>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   track: { width: 28 },

@@ -46,7 +46,7 @@ export function TimelineRow({
 
   const content = (
     <>
-      <TimelineRail time={time} endTime={endTime} dot={{ tone, isFilled: variant === 'logged' }} />
+      <TimelineRail time={time} endTime={endTime} dotTone={tone} isDotFilled={variant === 'logged'} />
       <Card style={[styles.card, variantStyles[variant]]}>
         <IconTile icon={icon} tone={tone} size={isCompact ? 32 : 40} />
         <ItemText title={title} subtitle={subtitle} />

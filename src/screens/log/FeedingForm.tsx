@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { EVENT_APPEARANCE } from '../../components/eventAppearance';
 import { FEEDING_KINDS, type FeedingContent, type FeedingEvent } from '../../domain/events/event';
 import { clearUnusedQuantities, suggestFeeding } from '../../domain/events/feeding';
-import { useBabySelector } from '../../hooks/useBaby';
 import { selectFeedings } from '../../store/events/eventSelectors';
 import { CareTimeFields } from './CareTimeFields';
 import { EventFormFooter } from './EventFormFooter';
 import { FeedingQuantity } from './FeedingQuantity';
 import { KindPicker } from './KindPicker';
 import { useEventDraft } from './useEventDraft';
+import { useLogSnapshot } from './useLogSnapshot';
 import { useSaveCareEvent } from './useSaveCareEvent';
 
 export function FeedingForm({ feeding }: { feeding?: FeedingEvent }) {
   const { t } = useTranslation();
-  const feedings = useBabySelector(selectFeedings);
+  const feedings = useLogSnapshot(selectFeedings);
   const saveFeeding = useSaveCareEvent(feeding);
   const form = useEventDraft<FeedingContent>((now) => feeding ?? suggestFeeding(feedings, now));
   const { draft, updateDraft, submitContent, getFieldError } = form;

@@ -8,15 +8,17 @@ import { resolvePickedEnd, resolveRepeatedStart } from '../../domain/events/pick
 import { pickSleepContent, type Sleep } from '../../domain/events/sleep';
 import { getMinutesBetween, type Interval } from '../../domain/time/duration';
 import { getMinuteOfDay } from '../../domain/time/zonedTime';
-import { useBabySelector } from '../../hooks/useBaby';
+import { useBaby } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useAppSelector } from '../../hooks/useStore';
 import { selectSleeps } from '../../store/events/eventSelectors';
-import { selectPlanInput } from '../../store/schedule/scheduleSelectors';
+import { selectNow } from '../../store/runtime/runtimeSlice';
 import { EventFormFooter } from './EventFormFooter';
 import { InstantField } from './InstantField';
 import { RecentTimeChips } from './RecentTimeChips';
 import { useSheetControls } from './sheetControls';
 import { useEventDraft } from './useEventDraft';
+import { useLogSnapshot } from './useLogSnapshot';
 import { useSaveSleep } from './useSaveSleep';
 
 interface SleepFormProps {
@@ -27,8 +29,9 @@ interface SleepFormProps {
 export function SleepForm({ sleep, initialTimes }: SleepFormProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const { settings, now } = useBabySelector(selectPlanInput);
-  const sleeps = useBabySelector(selectSleeps);
+  const baby = useBaby();
+  const now = useAppSelector(selectNow);
+  const sleeps = useLogSnapshot(selectSleeps);
   const { submitSleep, isAlreadyRunning } = useSaveSleep(sleep);
   const { switchForm } = useSheetControls();
   const form = useEventDraft((openedAt) =>
@@ -37,7 +40,7 @@ export function SleepForm({ sleep, initialTimes }: SleepFormProps) {
       : createSleepContent(initialTimes?.start ?? openedAt, initialTimes?.end ?? null),
   );
   const { draft, updateDraft, submitContent, getFieldError } = form;
-  const { timeZone } = settings;
+  const { timeZone } = baby;
   const otherSleeps = sleeps.filter((other) => other.id !== sleep?.id);
 
   /** The end keeps its clock time and follows the start to its new date. */
@@ -79,7 +82,7 @@ export function SleepForm({ sleep, initialTimes }: SleepFormProps) {
       <SegmentedControl
         label={t('log.sleep.kind')}
         options={SLEEP_KINDS.map((value) => ({ value, label: t(`common.sleepKind.${value}`) }))}
-        value={classifySleep(draft, otherSleeps, settings, now)}
+        value={classifySleep(draft, otherSleeps, baby, now)}
         onChange={(kind) => updateDraft({ kind, isKindOverridden: true })}
       />
       {sleep?.kind === 'night' && !sleep.isForgotten && (

@@ -107,7 +107,7 @@ service cloud.firestore {
 
       function isValidProfileUpdate(data) {
         return data.diff(resource.data).affectedKeys().hasOnly(['name', 'birthDate', 'dueDate', 'wakeTime',
-            'bedWindowStart', 'bedWindowEnd', 'timeZone', 'scheduleMode', 'napCountOverride'])
+            'bedWindowStart', 'bedWindowEnd', 'timeZone', 'timeZoneChangedAt', 'scheduleMode', 'napCountOverride'])
           && isUserText(data.name, 40)
           && isCalendarDate(data.birthDate)
           && (data.dueDate == null || isCalendarDate(data.dueDate))
@@ -115,6 +115,7 @@ service cloud.firestore {
           && isClockTime(data.bedWindowStart)
           && isClockTime(data.bedWindowEnd)
           && isText(data.timeZone, 1, 64)
+          && isInstant(data.get('timeZoneChangedAt', 0))
           && data.scheduleMode in ['ageBased', 'personalized']
           && (data.napCountOverride == null || isValidOverride(data.napCountOverride));
       }

@@ -129,6 +129,7 @@ it.each([
   ['babies/baby', { name: 'x'.repeat(41) }],
   ['babies/baby', { birthDate: '2026-13-01' }],
   ['babies/baby', { wakeTime: '24:00' }],
+  ['babies/baby', { timeZoneChangedAt: 'today' }],
   ['babies/baby', { napCountOverride: { naps: 7, ageRuleNaps: 4 } }],
   ['users/owner', { role: 'admin' }],
   ['users/owner', { premiumExpiresAt: 4_000_000_000_000 }],
@@ -138,6 +139,12 @@ it.each([
   ['users/owner/devices/phone', { platform: 'web' }],
 ])('refuses the owner’s update of %s with %j', async (path, changes) => {
   expect(await isAllowed('owner', (database) => updateDoc(doc(database, path), changes))).toBe(false);
+});
+
+it('allows the owner to change the time zone and record when', async () => {
+  const changes = { timeZone: 'America/Los_Angeles', timeZoneChangedAt: 1000 };
+
+  expect(await isAllowed('owner', (database) => updateDoc(doc(database, 'babies/baby'), changes))).toBe(true);
 });
 
 it('refuses a new profile with another account’s address', async () => {

@@ -4,6 +4,7 @@ import { StyleSheet, VirtualizedList } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { getListItem, type ChunkedList } from '../../domain/history/chunkedList';
 import type { HistoryFilter, HistoryItem } from '../../domain/history/historyItems';
 import { useBabySelector } from '../../hooks/useBaby';
 import { selectHistoryItems } from '../../store/history/historySelectors';
@@ -20,16 +21,14 @@ const ADD_BUTTON_SIZE = 56;
 /** Unlike a list footer, the last item is mounted only near the viewport, which is when it loads older days. */
 const END_ITEM = { type: 'end', id: 'end' } as const;
 
-type ListData = ReturnType<typeof selectHistoryItems>;
 type ListItem = HistoryItem | typeof END_ITEM;
 
-function getItemCount({ recentItems, olderItems }: ListData): number {
-  const itemCount = recentItems.length + olderItems.length;
+function getItemCount({ itemCount }: ChunkedList<HistoryItem>): number {
   return itemCount === 0 ? 0 : itemCount + 1;
 }
 
-function getItem({ recentItems, olderItems }: ListData, index: number): ListItem {
-  return recentItems[index] ?? olderItems[index - recentItems.length] ?? END_ITEM;
+function getItem(list: ChunkedList<HistoryItem>, index: number): ListItem {
+  return getListItem(list, index) ?? END_ITEM;
 }
 
 function getItemKey(item: ListItem): string {

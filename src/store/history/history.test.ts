@@ -26,7 +26,9 @@ async function openHistory(events, { baby = createBaby(), filter = 'all' } = {})
     getStatus,
     loadPage,
     getEntries: () =>
-      [...getItems().recentItems, ...getItems().olderItems].filter(({ type }) => type !== 'day'),
+      getItems()
+        .chunks.flatMap(({ items }) => items)
+        .filter(({ type }) => type !== 'day'),
     async loadAllPages() {
       while (getStatus() === 'idle') await loadPage();
     },
@@ -202,11 +204,11 @@ describe('changes to old events', () => {
 describe('memoization', () => {
   it('keeps the older items when an event is logged', async () => {
     const history = await openLoadedHistory([oldDiaper]);
-    const { olderItems } = history.getItems();
+    const olderItems = history.getItems().chunks.at(-1).items;
 
     await history.applyChange({ operation: 'create', content: createFeeding('12:00') });
 
-    expect(history.getItems().olderItems).toBe(olderItems);
+    expect(history.getItems().chunks.at(-1).items).toBe(olderItems);
   });
 
   it('keeps all items on a minute tick during a sleep', async () => {

@@ -4,12 +4,12 @@ import { uniqBy } from 'es-toolkit/array';
 import type { Baby } from '../../domain/baby/baby';
 import { getEventTime, type BabyEvent, type SleepContent } from '../../domain/events/event';
 import type { Sleep } from '../../domain/events/sleep';
+import { createChunkedList } from '../../domain/history/chunkedList';
 import {
   buildHistoryItems,
   FREE_HISTORY_DAYS,
   type HistoryEntry,
   type HistoryFilter,
-  type HistoryItem,
 } from '../../domain/history/historyItems';
 import {
   buildPageItems,
@@ -37,8 +37,6 @@ import { getOlderLogKey, mergeIntoPages, type OlderLog } from './historySlice';
 
 /** The cache's remaining days give the oldest sleeps their context, and keep loaded pages valid overnight. */
 const RECENT_DAYS = CACHE_DAYS - 4;
-
-const NO_ITEMS: HistoryItem[] = [];
 
 /** What follows the listed days. `idle` means that an older page can be requested. */
 export type HistoryStatus = OlderLog['status'] | 'offline' | 'locked';
@@ -87,24 +85,21 @@ const selectOlderPages = createBabySelector(
 
 const getPageItems = weakMapMemoize(buildPageItems);
 
-// `concat` copies arrays in bulk, which `flatMap` does not.
-const selectOlderItems = createBabySelector([selectOlderPages, selectBabyArgument], (pages = [], baby) =>
-  NO_ITEMS.concat(...pages.map((page) => getPageItems(page, baby))),
+const selectItemsByPage = createBabySelector([selectOlderPages, selectBabyArgument], (pages = [], baby) =>
+  pages.map((page) => getPageItems(page, baby)),
 );
 
-/** The two lists stay apart, so that logging an event rebuilds only the recent days. */
+/** The recent days and each page stay apart, so that a change rebuilds only the part that holds it. */
 export const selectHistoryItems = createBabySelector(
-  [selectRecentItems, selectOlderItems, selectHasFullHistory],
-  (recentItems, olderItems, hasFullHistory) => ({
-    recentItems,
-    olderItems: hasFullHistory ? olderItems : NO_ITEMS,
-  }),
+  [selectRecentItems, selectItemsByPage, selectHasFullHistory],
+  (recentItems, itemsByPage, hasFullHistory) =>
+    createChunkedList(hasFullHistory ? [recentItems, ...itemsByPage] : [recentItems]),
 );
 
 function selectHasEntriesBeforeRecent(state: RootState, baby: Baby, filter: HistoryFilter): boolean {
   const start = selectRecentStart(state, baby, filter);
   return (
-    selectOlderItems(state, baby, filter).length > 0 ||
+    selectItemsByPage(state, baby, filter).some((items) => items.length > 0) ||
     selectCachedEntries(state, baby, filter).some((entry) => getEventTime(entry) < start)
   );
 }

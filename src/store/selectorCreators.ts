@@ -1,5 +1,4 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 
 import { MAX_BABIES_PER_ACCOUNT } from '../domain/baby/baby';
 
@@ -8,10 +7,10 @@ const maxSize = MAX_BABIES_PER_ACCOUNT;
 /** Creates a selector that remembers one result per baby. The default memoizer keeps every value of `now`. */
 export const createBabySelector = createSelectorCreator({ memoize: lruMemoize, memoizeOptions: { maxSize } });
 
+/** Compares from the end, where a log usually changes. */
 function areListsEqual(first: readonly unknown[], second: readonly unknown[]): boolean {
   return (
-    first.length === second.length &&
-    first.findLastIndex((item, index) => !shallowEqual(item, second[index])) === -1
+    first.length === second.length && first.findLastIndex((item, index) => item !== second[index]) === -1
   );
 }
 

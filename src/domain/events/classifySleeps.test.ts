@@ -1,4 +1,5 @@
-import { createPlanInput } from '../../../tests/support/fixtures';
+import { createBaby, createPlanInput, createSleep, parseTime } from '../../../tests/support/fixtures';
+import { classifySleeps } from './classifySleeps';
 
 const classifyLog = (sleeps, now = 'tomorrow 12:00') => createPlanInput({ sleeps, now }).sleeps;
 
@@ -88,4 +89,24 @@ it('treats an open sleep as forgotten once a later sleep is logged', () => {
       '13:00',
     )[0].isForgotten,
   ).toBe(true);
+});
+
+describe('a sleep that is classified again', () => {
+  const baby = createBaby();
+  const sleeps = [createSleep('17:00', null)];
+  const classifyAt = (now, settings = baby) => classifySleeps(sleeps, settings, parseTime(now))[0];
+
+  it('keeps its identity while the result is unchanged', () => {
+    expect(classifyAt('17:10')).toBe(classifyAt('17:11'));
+  });
+
+  it('changes its kind with the time', () => {
+    expect([classifyAt('17:10').kind, classifyAt('21:00').kind]).toEqual(['nap', 'night']);
+  });
+
+  it('changes its kind with the bed window', () => {
+    const earlyBaby = { ...baby, bedWindowStart: '17:00' };
+
+    expect([classifyAt('17:10').kind, classifyAt('17:10', earlyBaby).kind]).toEqual(['nap', 'night']);
+  });
 });

@@ -37,18 +37,28 @@ function getSleepKind(sleep: SleepContent, context: SleepContext): SleepKind {
   return end > day.bedWindowEnd ? 'night' : 'nap';
 }
 
+const lastResultBySleep = new WeakMap<SleepContent, ClassifiedSleep>();
+
+/** Returns the previous object for `sleep` while `kind` and `isForgotten` are unchanged. */
+function applyClassification<T extends SleepContent>(sleep: T, kind: SleepKind, isForgotten: boolean) {
+  const lastResult = lastResultBySleep.get(sleep) as (T & ClassifiedSleep) | undefined;
+  if (lastResult?.kind === kind && lastResult.isForgotten === isForgotten) return lastResult;
+  const result = { ...sleep, kind, isForgotten };
+  lastResultBySleep.set(sleep, result);
+  return result;
+}
+
 /** Applies the nap-or-night rule and marks forgotten timers. `sleeps` must be sorted by start. */
 export function classifySleeps<T extends SleepContent>(
   sleeps: readonly T[],
   settings: ScheduleSettings,
   now: number,
 ): (T & ClassifiedSleep)[] {
-  const classified: (T & ClassifiedSleep)[] = [];
   let day: ScheduleDay | undefined;
   let lastNightEnd = -Infinity;
   let confirmedMorningDate: string | undefined;
 
-  for (const [index, sleep] of sleeps.entries()) {
+  return sleeps.map((sleep, index) => {
     if (!day || sleep.start >= day.end) day = getScheduleDayAt(settings, sleep.start);
     const nextStart = sleeps[index + 1]?.start ?? Infinity;
     const hasMorningWake = lastNightEnd >= day.start || confirmedMorningDate === day.date;
@@ -56,16 +66,16 @@ export function classifySleeps<T extends SleepContent>(
     const isForgotten =
       sleep.end === null &&
       (nextStart !== Infinity || getMinutesBetween(sleep.start, now) > MAX_OPEN_MINUTES[kind]);
-    classified.push({ ...sleep, kind, isForgotten });
 
-    if (kind !== 'night' || sleep.end === null) continue;
-    lastNightEnd = sleep.end;
-    if (sleep.isMorningWake) {
-      day = getScheduleDayAfterWake(settings, sleep.end);
-      confirmedMorningDate = day.date;
+    if (kind === 'night' && sleep.end !== null) {
+      lastNightEnd = sleep.end;
+      if (sleep.isMorningWake) {
+        day = getScheduleDayAfterWake(settings, sleep.end);
+        confirmedMorningDate = day.date;
+      }
     }
-  }
-  return classified;
+    return applyClassification(sleep, kind, isForgotten);
+  });
 }
 
 /** Returns the kind that `sleep` gets when it is added to `otherSleeps`, which must be sorted by start. */

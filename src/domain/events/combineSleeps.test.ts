@@ -61,3 +61,9 @@ it('keeps the kind that a caregiver chose for either part', () => {
     isKindOverridden: true,
   });
 });
+
+it('keeps the identity of a sleep when another is added', () => {
+  const firstEvent = parseSleep('10:00-11:00');
+
+  expect(combineSleeps([firstEvent, parseSleep('13:00-')])[0]).toBe(combineSleeps([firstEvent])[0]);
+});

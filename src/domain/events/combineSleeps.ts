@@ -1,5 +1,6 @@
 import { difference } from 'es-toolkit/array';
 
+import { memoizeByReference } from '../memoizeByReference';
 import { getMinutesBetween, getOverlapMinutes } from '../time/duration';
 import type { SleepContent, SleepEvent } from './event';
 import { MAX_MERGED_NOTE_LENGTH } from './eventSchema';
@@ -48,6 +49,13 @@ function findSameSleepIndex(sleeps: readonly CombinedSleep[], event: SleepEvent)
   return candidate && isSameSleep(candidate, event) ? index : -1;
 }
 
+/** An unchanged event gives the same object, so that selectors and list rows can skip it. */
+const toSingleEventSleep = memoizeByReference((event: SleepEvent): CombinedSleep => ({
+  ...pickSleepContent(event),
+  id: event.id,
+  sourceEvents: [event],
+}));
+
 /** Combines the events that describe one sleep. `events` must be sorted by start and have no tombstones. */
 export function combineSleeps(events: readonly SleepEvent[]): CombinedSleep[] {
   const sleeps: CombinedSleep[] = [];
@@ -61,7 +69,7 @@ export function combineSleeps(events: readonly SleepEvent[]): CombinedSleep[] {
         sourceEvents: [...previous.sourceEvents, event],
       };
     } else {
-      sleeps.push({ ...pickSleepContent(event), id: event.id, sourceEvents: [event] });
+      sleeps.push(toSingleEventSleep(event));
     }
   }
   return sleeps;

@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit/array';
+
 import { getCalendarDays, type CalendarDay } from '../amount/calendarDays';
 import { getNightBefore } from '../amount/night';
 import { sliceSleeps } from '../amount/sliceSleeps';
@@ -8,7 +10,7 @@ import { summarizeDay } from '../history/daySummary';
 import type { PlanInput } from '../schedule/planContext';
 import type { CalendarDate } from '../time/calendar';
 import { DAY_MINUTES, DAY_MS, getMinutesBetween, type Interval } from '../time/duration';
-import { getMinuteOfDay } from '../time/zonedTime';
+import { getCalendarDate, getMinuteOfDay } from '../time/zonedTime';
 import { findWakeWindows } from './wakeWindows';
 
 export interface InsightsInput extends PlanInput {
@@ -64,17 +66,19 @@ function getLongestStretchMinutes(sleeps: readonly ClassifiedSleep[], interval: 
   return durations.length === 0 ? null : Math.max(...durations);
 }
 
-function getDayInsights(input: InsightsInput, day: CalendarDay): DayInsights {
+function getDayInsights(
+  input: InsightsInput,
+  day: CalendarDay,
+  entries: (FeedingEvent | DiaperEvent)[],
+): DayInsights {
   const { settings, now, volumeUnit } = input;
   const { date, interval, gaps } = day;
-  const isOnDate = ({ time }: { time: number }) => interval.start <= time && time < interval.end;
   // The slice reaches back to the previous noon, so that it holds the whole night before `date`.
   const sleeps = sliceSleeps(input.sleeps, { start: interval.start - DAY_MS / 2, end: interval.end });
   const nightBefore = getNightBefore(sleeps, settings, date, now);
-  const wakeWindows = findWakeWindows(sleeps, nightBefore, gaps).filter(({ start }) =>
-    isOnDate({ time: start }),
+  const wakeWindows = findWakeWindows(sleeps, nightBefore, gaps).filter(
+    ({ start }) => interval.start <= start && start < interval.end,
   );
-  const entries = [...input.feedings.filter(isOnDate), ...input.diapers.filter(isOnDate)];
   const summary = summarizeDay({ type: 'day', date, ...interval, entries, sleeps }, now, volumeUnit);
   return {
     ...day,
@@ -92,5 +96,10 @@ function getDayInsights(input: InsightsInput, day: CalendarDay): DayInsights {
 
 /** Returns one entry per date, in the order of `dates`. */
 export function listDayInsights(input: InsightsInput, dates: readonly CalendarDate[]): DayInsights[] {
-  return getCalendarDays(input, dates).map((day) => getDayInsights(input, day));
+  const entriesByDate = groupBy([...input.feedings, ...input.diapers], ({ time }) =>
+    getCalendarDate(time, input.settings.timeZone),
+  );
+  return getCalendarDays(input, dates).map((day) =>
+    getDayInsights(input, day, entriesByDate[day.date] ?? []),
+  );
 }

@@ -2,13 +2,16 @@ import { maxBy } from 'es-toolkit/array';
 import { median } from 'es-toolkit/math';
 
 import { getScheduleRule, isNewbornRule } from '../age/ageRule';
+import { sliceSleeps } from '../amount/sliceSleeps';
 import type { DaySettings } from '../baby/baby';
 import type { PlanInput } from '../schedule/planContext';
 import { getScheduleDay, getScheduleDayAt, type ScheduleDay } from '../schedule/scheduleDay';
 import { addDays, parseClockTime, toClockTime, type ClockTime } from '../time/calendar';
-import { getMinutesBetween, getOverlapMinutes, type Interval } from '../time/duration';
+import { DAY_MS, getMinutesBetween, getOverlapMinutes, type Interval } from '../time/duration';
 
 const NIGHT_COUNT = 7;
+/** Reaches a day before the start of the oldest night. */
+const LOOKBACK_MS = (NIGHT_COUNT + 3) * DAY_MS;
 const MIN_NIGHT_COUNT = 5;
 const MAX_NIGHT_WAKING_MINUTES = 60;
 const MIN_NIGHT_MINUTES = 7 * 60;
@@ -17,9 +20,9 @@ const BED_WINDOW_MARGIN_MINUTES = 60;
 const ROUNDING_MINUTES = 15;
 
 /** Joins sleeps across short wakings. It ignores `kind`, which depends on the settings under review. */
-function getSleepPeriods({ sleeps }: PlanInput): Interval[] {
+function getSleepPeriods({ sleeps, now }: PlanInput): Interval[] {
   const periods: Interval[] = [];
-  for (const { start, end } of sleeps) {
+  for (const { start, end } of sliceSleeps(sleeps, { start: now - LOOKBACK_MS, end: now })) {
     if (end === null) continue;
     const previous = periods.at(-1);
     if (previous && getMinutesBetween(previous.end, start) <= MAX_NIGHT_WAKING_MINUTES) previous.end = end;

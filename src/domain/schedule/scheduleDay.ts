@@ -1,4 +1,7 @@
+import { memoize } from 'es-toolkit/function';
+
 import type { ScheduleSettings } from '../baby/baby';
+import { memoizeByReference } from '../memoizeByReference';
 import { addDays, parseClockTime, wrapMinuteOfDay, type CalendarDate } from '../time/calendar';
 import { addMinutes, DAY_MINUTES, type Interval } from '../time/duration';
 import { getCalendarDate, getInstant } from '../time/zonedTime';
@@ -17,7 +20,7 @@ export interface ScheduleDay extends Interval {
 }
 
 /** A bed window time that is earlier on the clock than the time before it falls on the next date. */
-export function getScheduleDay(settings: ScheduleSettings, date: CalendarDate): ScheduleDay {
+function createScheduleDay(settings: ScheduleSettings, date: CalendarDate): ScheduleDay {
   const toInstant = (minuteOfDay: number) => getInstant(date, minuteOfDay, settings.timeZone);
   const wakeMinute = parseClockTime(settings.wakeTime);
   const bedStartMinute = wakeMinute + wrapMinuteOfDay(parseClockTime(settings.bedWindowStart) - wakeMinute);
@@ -34,6 +37,15 @@ export function getScheduleDay(settings: ScheduleSettings, date: CalendarDate): 
     // A start in a skipped hour moves forward and can pass the end.
     bedWindowEnd: Math.max(bedWindowStart, toInstant(bedEndMinute)),
   };
+}
+
+const getDayLookup = memoizeByReference((settings: ScheduleSettings) =>
+  memoize((date: CalendarDate) => createScheduleDay(settings, date)),
+);
+
+/** Cached, because each change to the log classifies every day of it again. */
+export function getScheduleDay(settings: ScheduleSettings, date: CalendarDate): ScheduleDay {
+  return getDayLookup(settings)(date);
 }
 
 /** Returns the instant halfway from the wake time to the bed window, which separates one night from the next. */

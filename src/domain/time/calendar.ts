@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit/function';
+
 import { DAY_MINUTES, DAY_MS } from './duration';
 
 /** A date without a zone, as `YYYY-MM-DD`. */
@@ -6,12 +8,19 @@ export type CalendarDate = string;
 /** A wall-clock time, as `HH:mm`. */
 export type ClockTime = string;
 
+/** Returns the number of days since 1970-01-01. Both conversions are cached, because `Date` is slow at them. */
+export const toDayIndex = memoize((date: CalendarDate) => Date.parse(date) / DAY_MS);
+
+export const fromDayIndex = memoize((dayIndex: number): CalendarDate =>
+  new Date(dayIndex * DAY_MS).toISOString().slice(0, 10),
+);
+
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return fromDayIndex(toDayIndex(date) + dayCount);
 }
 
 export function getDaysBetween(start: CalendarDate, end: CalendarDate): number {
-  return (Date.parse(end) - Date.parse(start)) / DAY_MS;
+  return toDayIndex(end) - toDayIndex(start);
 }
 
 /** Returns the minutes since midnight. */

@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit/function';
 import { IANAZone } from 'luxon';
 
-import { wrapMinuteOfDay, type CalendarDate } from './calendar';
+import { fromDayIndex, toDayIndex, wrapMinuteOfDay, type CalendarDate } from './calendar';
 import { DAY_MINUTES, DAY_MS, MINUTE_MS, type Interval } from './duration';
 
 function readOffsetMs(instant: number, timeZone: string): number {
@@ -26,7 +26,7 @@ export function isValidTimeZone(timeZone: string): boolean {
 }
 
 export function getCalendarDate(instant: number, timeZone: string): CalendarDate {
-  return new Date(instant + getOffsetMs(instant, timeZone)).toISOString().slice(0, 10);
+  return fromDayIndex(Math.floor((instant + getOffsetMs(instant, timeZone)) / DAY_MS));
 }
 
 export function getMinuteOfDay(instant: number, timeZone: string): number {
@@ -42,7 +42,7 @@ export function getInstantCandidates(
   minuteOfDay: number,
   timeZone: string,
 ): [number, ...number[]] {
-  const wallClockMs = Date.parse(date) + minuteOfDay * MINUTE_MS;
+  const wallClockMs = toDayIndex(date) * DAY_MS + minuteOfDay * MINUTE_MS;
   const beforeTransition = wallClockMs - getOffsetMs(wallClockMs - DAY_MS, timeZone);
   const afterTransition = wallClockMs - getOffsetMs(wallClockMs + DAY_MS, timeZone);
   const isMatch = (instant: number) => instant + getOffsetMs(instant, timeZone) === wallClockMs;

@@ -32,6 +32,17 @@ it.each([
   expect(await screen.findByLabelText(expectedLabel)).toBeVisible();
 });
 
+it.each([
+  ['Today’s plan', '12:48', morning],
+  ['Since yesterday', '03:14', [createSleep('yesterday 20:00', null)]],
+  ['Tomorrow’s plan', '23:30', []],
+  ['Today’s plan', '03:14', []],
+])('titles the timeline "%s" at %s', async (expectedTitle, now, events) => {
+  await renderApp({ now, events });
+
+  expect(await screen.findByRole('heading', { name: expectedTitle })).toBeVisible();
+});
+
 it('explains the planned time', async () => {
   await renderApp({ events: morning });
 
@@ -74,6 +85,14 @@ describe('sleep button', () => {
     await pressButton('Start sleep Awake for 1 h 12 m');
 
     expect(screen.getByRole('button', { name: 'Woke up Sleeping for 0 m' })).toBeVisible();
+  });
+
+  it('adds the running nap to the timeline', async () => {
+    await renderApp({ events: morning });
+
+    await pressButton(/^Start sleep/);
+
+    expect(screen.getByRole('button', { name: '12:48 Nap 3 Sleeping for 0 m' })).toBeVisible();
   });
 
   it('plays a haptic', async () => {

@@ -1,5 +1,6 @@
 import { Screen } from '../../components/screen/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { useBaby } from '../../hooks/useBaby';
 import { useIsLogLoading } from '../../hooks/useIsLogLoading';
 import { FullScheduleCountdown } from '../advice/FullScheduleCountdown';
 import { CareSummary } from '../log/CareSummary';
@@ -12,6 +13,7 @@ import { TodayTimeline } from './timeline/TodayTimeline';
 import { TodayHeader } from './TodayHeader';
 
 export function TodayScreen() {
+  const { id: babyId } = useBaby();
   const isLoading = useIsLogLoading();
   return (
     <Screen header={<TodayHeader />} footer={<ActionBar />}>
@@ -23,7 +25,7 @@ export function TodayScreen() {
           <TodayNotice />
           <SleepAmountCard />
           <CareSummary />
-          <TodayTimeline />
+          <TodayTimeline key={babyId} />
           <FullScheduleCountdown />
           <ScheduleUpsell />
         </>

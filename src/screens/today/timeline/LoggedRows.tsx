@@ -1,3 +1,6 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
 import { EVENT_APPEARANCE } from '../../../components/eventAppearance';
 import { Icon } from '../../../components/Icon';
 import { TimelineRow } from '../../../components/timeline/TimelineRow';
@@ -7,28 +10,25 @@ import { suggestLastNight } from '../../../domain/schedule/missingSleep';
 import type { DayPlan, PastNap } from '../../../domain/schedule/plan';
 import { SHORT_NAP_MINUTES } from '../../../domain/schedule/sleepModel';
 import { getMinutesBetween } from '../../../domain/time/duration';
-import { useBabySelector } from '../../../hooks/useBaby';
-import { selectSleeps } from '../../../store/events/eventSelectors';
-import { selectIsEveningNapRunning } from '../../../store/schedule/promptSelectors';
-import { selectPlanInput } from '../../../store/schedule/scheduleSelectors';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useLogSheet } from '../../log/LogSheetProvider';
-import { useTextContext, type TextContext } from '../textContext';
+import type { TimelineData } from './timelineData';
 
-function getNapTitle({ napIndex }: PastNap, t: TextContext['t']): string {
+function getNapTitle({ napIndex }: PastNap, t: TFunction): string {
   return napIndex === null ? t('today.timeline.catnap') : t('today.timeline.nap', { number: napIndex + 1 });
 }
 
-export function MorningWakeRow({ plan }: { plan: DayPlan }) {
-  const { t, formatTime, formatDuration } = useTextContext();
+export function MorningWakeRow({ plan, data }: { plan: DayPlan; data: TimelineData }) {
+  const { t } = useTranslation();
+  const { formatTime, formatDuration } = useFormatters();
   const openLogSheet = useLogSheet();
-  const input = useBabySelector(selectPlanInput);
-  const sleeps = useBabySelector(selectSleeps);
+  const { settings, sleeps, now } = data;
   const { time, isLogged } = plan.morningWake;
   const rowProps = { icon: 'white-balance-sunny', tone: 'notice', time: formatTime(time) } as const;
 
   if (!isLogged) {
-    const addNight = () => openLogSheet({ type: 'sleep', initialTimes: suggestLastNight(input, plan) });
-    const canAddNight = time < input.now;
+    const addNight = () => openLogSheet({ type: 'sleep', initialTimes: suggestLastNight(data, plan) });
+    const canAddNight = time < now;
     return (
       <TimelineRow
         {...rowProps}
@@ -39,7 +39,7 @@ export function MorningWakeRow({ plan }: { plan: DayPlan }) {
       />
     );
   }
-  const night = getNightBefore(sleeps, input.settings, plan.day.date, input.now);
+  const night = getNightBefore(sleeps, settings, plan.day.date, now);
   return (
     <TimelineRow
       {...rowProps}
@@ -53,12 +53,13 @@ export function MorningWakeRow({ plan }: { plan: DayPlan }) {
 }
 
 /** `nap` is the planner's nap that `sleep` is a part of, if any. */
-export function LoggedSleepRow({ sleep, nap }: { sleep: Sleep; nap?: PastNap }) {
-  const { t, now, formatTime, formatDuration } = useTextContext();
+export function LoggedSleepRow({ sleep, nap, data }: { sleep: Sleep; nap?: PastNap; data: TimelineData }) {
+  const { t } = useTranslation();
+  const { formatTime, formatDuration } = useFormatters();
   const openLogSheet = useLogSheet();
-  const duration = formatDuration(getMinutesBetween(sleep.start, sleep.end ?? now));
+  const duration = formatDuration(getMinutesBetween(sleep.start, sleep.end ?? data.now));
   const isShortNap = nap !== undefined && getMinutesBetween(nap.start, nap.end) < SHORT_NAP_MINUTES;
-  const isEveningNap = useBabySelector(selectIsEveningNapRunning) && sleep.end === null;
+  const isEveningNap = data.isEveningNapRunning && sleep.end === null;
   const kindTitle = t(isEveningNap ? 'today.timeline.eveningSleep' : `common.sleepKind.${sleep.kind}`);
   const rowProps = {
     ...EVENT_APPEARANCE[sleep.kind],
@@ -86,7 +87,8 @@ export function LoggedSleepRow({ sleep, nap }: { sleep: Sleep; nap?: PastNap }) 
 }
 
 export function UnloggedNapRow({ nap }: { nap: PastNap }) {
-  const { t, formatTime } = useTextContext();
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
   const openLogSheet = useLogSheet();
   return (
     <TimelineRow

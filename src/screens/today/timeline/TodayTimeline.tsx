@@ -1,29 +1,35 @@
+import { memo, useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
+import { getCalendarDate } from '../../../domain/time/zonedTime';
 import { useBabySelector } from '../../../hooks/useBaby';
-import { selectSleeps } from '../../../store/events/eventSelectors';
-import { selectSchedule } from '../../../store/schedule/scheduleSelectors';
 import { useLogSheet } from '../../log/LogSheetProvider';
-import { useTextContext } from '../textContext';
 import { DayTimeline } from './DayTimeline';
+import { selectTimelineData, type TimelineData } from './timelineData';
 import { getTimelineEntries } from './timelineEntries';
 
-export function TodayTimeline() {
-  const { t, now } = useTextContext();
+function getTitleKey({ schedule, settings, now }: TimelineData) {
+  const today = getCalendarDate(now, settings.timeZone);
+  // A schedule day lasts until the next morning.
+  if (schedule.day.date < today) return 'sinceYesterdayTitle';
+  if (schedule.type === 'advice') return 'logTitle';
+  return schedule.day.date > today ? 'tomorrowTitle' : 'planTitle';
+}
+
+const TimelineSection = memo(function TimelineSection({ data }: { data: TimelineData }) {
+  const { t } = useTranslation();
   const openLogSheet = useLogSheet();
-  const schedule = useBabySelector(selectSchedule);
-  const entries = getTimelineEntries(schedule, useBabySelector(selectSleeps));
-  const { state, day } = schedule;
-  const planTitle = t(
-    state.type === 'unknown' && now < day.start ? 'today.timeline.tomorrowTitle' : 'today.timeline.planTitle',
-  );
+  const entries = getTimelineEntries(data);
+  const { state } = data.schedule;
 
   return (
     <Column>
       <SectionHeader
-        title={schedule.type === 'plan' ? planTitle : t('today.timeline.logTitle')}
+        title={t(`today.timeline.${getTitleKey(data)}`)}
         trailing={
           <Button
             label={t('today.timeline.addSleep')}
@@ -38,10 +44,16 @@ export function TodayTimeline() {
         entries={entries}
         currentWake={
           state.type === 'awake' || state.type === 'nightWaking'
-            ? { start: state.since, end: now }
+            ? { start: state.since, end: data.now }
             : undefined
         }
       />
     </Column>
   );
+});
+
+/** The timeline is most of Today's rendering work, so it updates after the frame that answers a tap. */
+export function TodayTimeline() {
+  const data = useDeferredValue(useBabySelector(selectTimelineData));
+  return <TimelineSection data={data} />;
 }

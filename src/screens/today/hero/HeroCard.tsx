@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextStyle } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { Moon } from '../../../components/illustrations/Moon';
@@ -9,10 +9,11 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useTheme } from '../../../theme/theme';
 import { FIXED_LAYOUT_FONT_SCALE, radii, sizes, spacing, typography } from '../../../theme/tokens';
-import { ARC_BOX, DayArc, type DayArcProps } from './DayArc';
+import { ARC_BOX } from './arcGeometry';
+import { DayArc, type DayArcProps } from './DayArc';
 
 /** The room for the headline between the arc's sides, in `ARC_BOX` units. */
-const HEADLINE_WIDTH = 224;
+const HEADLINE_WIDTH = 212;
 const AVERAGE_GLYPH_WIDTH_EM = 0.56;
 
 export interface HeroContent {
@@ -22,6 +23,13 @@ export interface HeroContent {
   footer: string;
   /** Without an arc the card shows the moon over waves. */
   arc?: DayArcProps;
+}
+
+/** Shrinks the display style until `headline` fits inside the arc. */
+function getHeadlineStyle(headline: string, scale: number): TextStyle {
+  const { fontSize, lineHeight, letterSpacing } = typography.display;
+  const fontScale = scale * Math.min(1, HEADLINE_WIDTH / (headline.length * AVERAGE_GLYPH_WIDTH_EM * fontSize));
+  return { fontSize: fontSize * fontScale, letterSpacing: letterSpacing * fontScale, lineHeight: lineHeight * scale };
 }
 
 export function HeroCard({
@@ -35,9 +43,6 @@ export function HeroCard({
   const { colors } = useTheme();
   const cardWidth = Math.min(useWindowDimensions().width, sizes.maxContentWidth) - 2 * spacing.lg;
   const scale = cardWidth / ARC_BOX.width;
-  const fontSize =
-    scale *
-    Math.min(typography.display.fontSize, HEADLINE_WIDTH / (headline.length * AVERAGE_GLYPH_WIDTH_EM));
 
   return (
     <NightSky style={styles.card}>
@@ -69,7 +74,7 @@ export function HeroCard({
           color="onSky"
           numberOfLines={1}
           maxFontSizeMultiplier={1}
-          style={{ fontSize, lineHeight: typography.display.lineHeight * scale }}
+          style={getHeadlineStyle(headline, scale)}
         >
           {headline}
         </Text>

@@ -33,7 +33,7 @@ export interface DayInsights extends CalendarDay {
   napCount: number;
   /** The length of each wake window that starts on this date. */
   wakeWindowMinutes: number[];
-  /** The longest unbroken sleep that ends on this date, including its part before midnight. */
+  /** The longest unbroken sleep that ends on this date, from its start. Null when the night is not logged. */
   longestStretchMinutes: number | null;
   /** Wakings in the night that ends on this date. */
   nightWakingCount: number | null;
@@ -85,7 +85,7 @@ function getDayInsights(
     segments: getSegments(sleeps, interval, input),
     napCount: summary.napCount,
     wakeWindowMinutes: wakeWindows.map(({ start, end }) => getMinutesBetween(start, end)),
-    longestStretchMinutes: getLongestStretchMinutes(sleeps, interval),
+    longestStretchMinutes: nightBefore && getLongestStretchMinutes(sleeps, interval),
     nightWakingCount: nightBefore?.wakingCount ?? null,
     feedingCount: summary.feedingCount,
     bottleMl: convertToMl(summary.bottleAmount, volumeUnit),

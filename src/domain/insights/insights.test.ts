@@ -81,6 +81,10 @@ describe('daily totals', () => {
 
     expect(day.longestStretchMinutes).toBe(420);
   });
+
+  it('has no longest stretch when the night before is not logged', () => {
+    expect(getDay({ sleeps: [['09:00', '10:00'], tonight] }).longestStretchMinutes).toBeNull();
+  });
 });
 
 describe('wake windows', () => {

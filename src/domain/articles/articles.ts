@@ -2,7 +2,7 @@ import { ARTICLES, type AgeRange, type Article } from '../../data/articles/catal
 
 export type DevelopmentArticle = Article & { ageRange: AgeRange };
 
-export interface ArticlesByAge {
+interface ArticlesByAge {
   /** The most relevant first: a regression, then the stage that began last. */
   current: DevelopmentArticle[];
   /** The nearest first. */

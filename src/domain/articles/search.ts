@@ -1,6 +1,6 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
-export interface SearchDocument<Item> {
+interface SearchDocument<Item> {
   item: Item;
   /** The title, summary and tags. A match here ranks above any match in `body`. */
   heading: string;

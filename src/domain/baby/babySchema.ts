@@ -10,7 +10,7 @@ import { isBedWindowValid } from './bedWindow';
 const MAX_AGE_YEARS = 3;
 const MAX_POST_TERM_DAYS = 6 * 7;
 
-export interface DateRange {
+interface DateRange {
   min: CalendarDate;
   max: CalendarDate;
 }

@@ -25,7 +25,7 @@ export type EventChange =
   | { operation: 'update'; previous: BabyEvent; content: EventContent }
   | { operation: 'delete'; previous: BabyEvent };
 
-export interface RevisionContext {
+interface RevisionContext {
   babyId: string;
   userId: string;
   now: number;

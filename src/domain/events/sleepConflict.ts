@@ -2,7 +2,7 @@ import { areSleepsOverlapping, mergeSleepContents } from './combineSleeps';
 import type { SleepContent } from './event';
 import type { Sleep } from './sleep';
 
-export type SleepConflict = { type: 'alreadyRunning' } | { type: 'overlap'; sleeps: [Sleep, ...Sleep[]] };
+type SleepConflict = { type: 'alreadyRunning' } | { type: 'overlap'; sleeps: [Sleep, ...Sleep[]] };
 
 /** Checks `sleep` against the rest of the log, which must not contain the sleep being edited. */
 export function findSleepConflict(sleep: SleepContent, otherSleeps: readonly Sleep[]): SleepConflict | null {

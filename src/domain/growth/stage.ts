@@ -5,7 +5,7 @@ import { addDays, getDaysBetween, type CalendarDate } from '../time/calendar';
 
 const NAP_DROP_NOTICE_DAYS = 7;
 
-export type StageChangeType = 'fullSchedule' | 'napDrop' | 'newStage';
+type StageChangeType = 'fullSchedule' | 'napDrop' | 'newStage';
 
 /** The schedule's rules, with any `napCountOverride`, before and after the baby enters a stage. */
 export interface StageChange {

@@ -2,7 +2,7 @@ import type { AgeRule } from '../age/ageRule';
 import { getTypicalNapMinutes, getWakeWindowMinutes } from '../schedule/sleepModel';
 
 /** The shape of a day in one stage, without clock times. Offsets are minutes since the morning wake. */
-export interface TypicalDay {
+interface TypicalDay {
   napOffsets: number[];
   napMinutes: number;
   bedtimeOffset: number;

@@ -6,7 +6,7 @@ import { convertFromMl, type VolumeUnit } from '../events/volume';
 import { getSleepBlocks } from '../schedule/sleepBlocks';
 import type { HistoryDay } from './historyItems';
 
-export interface DaySummary extends SleepTotals {
+interface DaySummary extends SleepTotals {
   napCount: number;
   feedingCount: number;
   /** The sum of the amounts as they are displayed, in the requested unit. */

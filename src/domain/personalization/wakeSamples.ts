@@ -13,7 +13,7 @@ export interface WakeSample {
   nextSleep: SleepBlock;
 }
 
-export interface RecentLog {
+interface RecentLog {
   blocks: SleepBlock[];
   samples: WakeSample[];
 }

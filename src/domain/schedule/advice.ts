@@ -18,10 +18,10 @@ const FEEDING_GUIDANCE_SLEEP_MINUTES = 4 * 60;
 /** A newborn's night ends this long before `wakeTime`, so that a feed at dawn gets no countdown. */
 const NEWBORN_MORNING_LEAD_MINUTES = 60;
 
-export type AdvicePhase = 'unknown' | 'asleep' | 'night' | 'before' | 'during' | 'past';
+type AdvicePhase = 'unknown' | 'asleep' | 'night' | 'before' | 'during' | 'past';
 
 /** `preterm` lasts until the due date, `firstWeeks` until 4 weeks and `newborn` until 13 weeks. */
-export type AgeGroup = 'preterm' | 'firstWeeks' | 'newborn' | 'older';
+type AgeGroup = 'preterm' | 'firstWeeks' | 'newborn' | 'older';
 
 /** A range for the next sleep: the schedule of a newborn, and of an older baby on the free tier. */
 export interface Advice {

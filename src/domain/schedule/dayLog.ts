@@ -8,7 +8,7 @@ import type { Wake } from './sleepModel';
 type DayContext = PlanContext & ProjectionContext;
 
 /** The part of a day that has already happened. */
-export interface DayLog extends Pick<DayPlan, 'morningWake' | 'pastNaps' | 'loggedBedtime' | 'unloggedGap'> {
+interface DayLog extends Pick<DayPlan, 'morningWake' | 'pastNaps' | 'loggedBedtime' | 'unloggedGap'> {
   /** The wake from which the rest of the day is planned. */
   lastWake: Wake;
 }

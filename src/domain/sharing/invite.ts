@@ -18,7 +18,7 @@ export interface Invite {
   revoked: boolean;
 }
 
-export type InviteStatus = 'open' | 'used' | 'revoked' | 'expired';
+type InviteStatus = 'open' | 'used' | 'revoked' | 'expired';
 
 export function getInviteStatus(invite: Invite, now: number): InviteStatus {
   if (invite.usedBy !== null) return 'used';

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/duration';
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-export interface ParsedDateTime {
+interface ParsedDateTime {
   /** The written date and time, as epoch milliseconds in UTC. */
   wallClockMs: number;
   /** Null when the text has no UTC offset. */

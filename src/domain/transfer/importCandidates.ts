@@ -15,7 +15,7 @@ export interface ImportContext {
 }
 
 /** An event that the files describe, before it is compared with the log. */
-export interface Candidate {
+interface Candidate {
   event: BabyEvent;
   /** The ids of the parsed events that it stands for: several for a merged sleep. */
   partIds: string[];

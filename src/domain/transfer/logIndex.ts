@@ -6,7 +6,7 @@ import { createImportedId, getEventKey, getFingerprint } from './eventKeys';
 import { getLiveEvents } from './eventLog';
 
 /** Answers what an import needs to know about the baby's log. */
-export interface LogIndex {
+interface LogIndex {
   /** True if the log has, or once had, the event that an import would store as `importedId`. */
   hasId(importedId: string): boolean;
   /** True if an event from elsewhere already holds everything that `content` would add. */

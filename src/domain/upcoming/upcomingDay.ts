@@ -20,7 +20,7 @@ export interface UpcomingDay {
   stageChange: StageChange | null;
 }
 
-export interface AwakeStretch extends Interval {
+interface AwakeStretch extends Interval {
   /** The number of naps before the stretch. */
   previousNapCount: number;
 }

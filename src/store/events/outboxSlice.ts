@@ -5,7 +5,7 @@ import { isLaterRevision } from '../../domain/events/revision';
 import { removeBaby } from '../babies/babiesSlice';
 import { receiveRevisions } from './eventCacheSlice';
 
-export interface OutboxEntry {
+interface OutboxEntry {
   revision: BabyEvent;
   /** True after the server refused the write. The entry then waits for the user to retry or discard it. */
   isRefused: boolean;

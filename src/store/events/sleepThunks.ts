@@ -28,7 +28,7 @@ export function saveSleep(
   };
 }
 
-export type ToggleResult =
+type ToggleResult =
   | { outcome: 'started' | 'ended'; undoChanges: EventChange[] }
   | { outcome: 'needsEnd'; sleep: Sleep }
   | { outcome: 'ignored' };

@@ -39,7 +39,7 @@ import { getOlderLogKey, mergeIntoPages, type OlderLog } from './historySlice';
 const RECENT_DAYS = CACHE_DAYS - 4;
 
 /** What follows the listed days. `idle` means that an older page can be requested. */
-export type HistoryStatus = OlderLog['status'] | 'offline' | 'locked';
+type HistoryStatus = OlderLog['status'] | 'offline' | 'locked';
 
 const selectFilterArgument = (_state: RootState, _baby: Baby, filter: HistoryFilter) => filter;
 const selectHasFullHistory = (state: RootState, baby: Baby) => selectHasFeature(state, baby, 'fullHistory');

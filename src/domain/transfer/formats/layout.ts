@@ -9,7 +9,7 @@ export const FORMAT_NAMES = {
   naptide: 'Naptide',
 } as const;
 
-export type ImportFormat = keyof typeof FORMAT_NAMES;
+type ImportFormat = keyof typeof FORMAT_NAMES;
 
 export interface Child {
   id: string;

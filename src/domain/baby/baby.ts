@@ -23,6 +23,8 @@ export interface DaySettings {
 export interface ScheduleSettings extends BirthDates, DaySettings {
   /** IANA zone that defines days and clock times for every caregiver. */
   timeZone: string;
+  /** When the owner last switched `timeZone`; absent if never. */
+  timeZoneChangedAt?: number;
   scheduleMode: ScheduleMode;
   napCountOverride: NapCountOverride | null;
 }

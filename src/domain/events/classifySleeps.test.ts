@@ -79,6 +79,17 @@ it.each([
   expect(classifyLog([[start, null]], now)[0].isForgotten).toBe(expected);
 });
 
+it.each([
+  ['a false start', 20, ['19:00', '19:40'], '20:09', 'night'],
+  ['a false start followed by 30 minutes awake', 20, ['19:00', '19:40'], '20:10', 'nap'],
+  ['a late nap that the plan allows', 20, ['18:10', '18:35'], '18:35', 'nap'],
+  ["a newborn's evening sleep", 6, ['19:00', '19:40'], '19:40', 'nap'],
+  ["a toddler's early night", 120, ['17:50', null], '17:51', 'night'],
+  ["a toddler's late nap", 120, ['17:29', null], '17:51', 'nap'],
+])('classifies %s at %i weeks, %j, at %s as %s', (_description, ageWeeks, sleep, now, expectedKind) => {
+  expect(createPlanInput({ ageWeeks, sleeps: [sleep], now }).sleeps[0].kind).toBe(expectedKind);
+});
+
 it('treats an open sleep as forgotten once a later sleep is logged', () => {
   expect(
     classifyLog(

@@ -1,4 +1,8 @@
+import { clamp } from 'es-toolkit/math';
+
+import { getScheduleRule, isNewbornRule } from '../age/ageRule';
 import type { ScheduleSettings } from '../baby/baby';
+import { getLatestNapEnd } from '../schedule/projection';
 import { getScheduleDayAfterWake, getScheduleDayAt, type ScheduleDay } from '../schedule/scheduleDay';
 import { addMinutes, getMinutesBetween } from '../time/duration';
 import type { SleepContent, SleepKind } from './event';
@@ -6,9 +10,11 @@ import type { ClassifiedSleep } from './sleep';
 
 const NIGHT_RESUME_MINUTES = 30;
 const MAX_EVENING_NAP_MINUTES = 60;
+const MAX_BEDTIME_LEAD_MINUTES = 60;
 const MAX_OPEN_MINUTES: Record<SleepKind, number> = { nap: 5 * 60, night: 15 * 60 };
 
 interface SleepContext {
+  settings: ScheduleSettings;
   day: ScheduleDay;
   /** End of the latest earlier night sleep. */
   lastNightEnd: number;
@@ -26,11 +32,25 @@ function isEveningNap({ start, end }: SleepContent, { day, nextStart }: SleepCon
   );
 }
 
+/** True for the latest sleep if it starts too late for a planned nap, until 30 minutes awake have followed it. */
+function mayBeStartOfNight(
+  { start, end }: SleepContent,
+  { settings, day, nextStart, now }: SleepContext,
+): boolean {
+  if (nextStart !== Infinity) return false;
+  if (end !== null && getMinutesBetween(end, now) >= NIGHT_RESUME_MINUTES) return false;
+  const rule = getScheduleRule(settings, day.date);
+  if (isNewbornRule(rule)) return false;
+  const earliestStart = addMinutes(day.bedWindowStart, -MAX_BEDTIME_LEAD_MINUTES);
+  return start >= clamp(getLatestNapEnd({ day, rule }), earliestStart, day.bedWindowStart);
+}
+
 function getSleepKind(sleep: SleepContent, context: SleepContext): SleepKind {
   const { day, lastNightEnd, hasMorningWake, now } = context;
   if (sleep.isKindOverridden) return sleep.kind;
   if (getMinutesBetween(lastNightEnd, sleep.start) <= NIGHT_RESUME_MINUTES) return 'night';
   if (sleep.start < day.wakeTime && !hasMorningWake) return 'night';
+  if (mayBeStartOfNight(sleep, context)) return 'night';
   if (sleep.start >= day.earliestBedtime) return isEveningNap(sleep, context) ? 'nap' : 'night';
   // The cap keeps a forgotten afternoon timer from turning into a night.
   const end = sleep.end ?? Math.min(now, addMinutes(sleep.start, MAX_OPEN_MINUTES.nap));
@@ -62,7 +82,7 @@ export function classifySleeps<T extends SleepContent>(
     if (!day || sleep.start >= day.end) day = getScheduleDayAt(settings, sleep.start);
     const nextStart = sleeps[index + 1]?.start ?? Infinity;
     const hasMorningWake = lastNightEnd >= day.start || confirmedMorningDate === day.date;
-    const kind = getSleepKind(sleep, { day, lastNightEnd, hasMorningWake, nextStart, now });
+    const kind = getSleepKind(sleep, { settings, day, lastNightEnd, hasMorningWake, nextStart, now });
     const isForgotten =
       sleep.end === null &&
       (nextStart !== Infinity || getMinutesBetween(sleep.start, now) > MAX_OPEN_MINUTES[kind]);
@@ -76,6 +96,12 @@ export function classifySleeps<T extends SleepContent>(
     }
     return applyClassification(sleep, kind, isForgotten);
   });
+}
+
+/** Returns the `now` from which the result of `classifySleeps` no longer changes. */
+export function getFinalClassificationTime(sleeps: readonly SleepContent[]): number {
+  const hasOpenSleep = sleeps.some(({ end }) => end === null);
+  return hasOpenSleep ? Infinity : addMinutes(sleeps.at(-1)?.end ?? 0, NIGHT_RESUME_MINUTES);
 }
 
 /** Returns the kind that `sleep` gets when it is added to `otherSleeps`, which must be sorted by start. */

@@ -10,6 +10,7 @@ import {
 } from '../events/event';
 import { isLaterRevision } from '../events/revision';
 import type { Sleep } from '../events/sleep';
+import { keepKindsBeforeZoneChange } from '../events/zoneChange';
 import { addDays } from '../time/calendar';
 import { DAY_MS, type Interval } from '../time/duration';
 import { getCalendarDate, getInstant } from '../time/zonedTime';
@@ -59,7 +60,8 @@ export function mergeIntoPage(page: HistoryPage, revisions: readonly BabyEvent[]
 /** Returns the sleeps among `events`, oldest first. `events` must have one revision per id. */
 export function readSleeps(events: readonly BabyEvent[], settings: ScheduleSettings, now: number): Sleep[] {
   const sleepEvents = events.filter((event) => event.type === 'sleep').filter(({ deleted }) => !deleted);
-  return classifySleeps(combineSleeps(sleepEvents.sort(compareEvents)), settings, now);
+  const sleeps = combineSleeps(sleepEvents.sort(compareEvents));
+  return classifySleeps(keepKindsBeforeZoneChange(sleeps, settings), settings, now);
 }
 
 export function buildPageItems(page: HistoryPage, settings: ScheduleSettings): HistoryItem[] {

@@ -4,6 +4,7 @@ import { median } from 'es-toolkit/math';
 import { getScheduleRule, isNewbornRule } from '../age/ageRule';
 import { sliceSleeps } from '../amount/sliceSleeps';
 import type { DaySettings } from '../baby/baby';
+import { getSleepsSinceZoneChange } from '../events/zoneChange';
 import type { PlanInput } from '../schedule/planContext';
 import { getScheduleDay, getScheduleDayAt, type ScheduleDay } from '../schedule/scheduleDay';
 import { addDays, parseClockTime, toClockTime, type ClockTime } from '../time/calendar';
@@ -20,9 +21,10 @@ const BED_WINDOW_MARGIN_MINUTES = 60;
 const ROUNDING_MINUTES = 15;
 
 /** Joins sleeps across short wakings. It ignores `kind`, which depends on the settings under review. */
-function getSleepPeriods({ sleeps, now }: PlanInput): Interval[] {
+function getSleepPeriods({ settings, sleeps, now }: PlanInput): Interval[] {
+  const recentSleeps = sliceSleeps(sleeps, { start: now - LOOKBACK_MS, end: now });
   const periods: Interval[] = [];
-  for (const { start, end } of sliceSleeps(sleeps, { start: now - LOOKBACK_MS, end: now })) {
+  for (const { start, end } of getSleepsSinceZoneChange(recentSleeps, settings)) {
     if (end === null) continue;
     const previous = periods.at(-1);
     if (previous && getMinutesBetween(previous.end, start) <= MAX_NIGHT_WAKING_MINUTES) previous.end = end;

@@ -1,4 +1,5 @@
 import { isNewbornRule, type AgeRule } from '../age/ageRule';
+import { getSleepsSinceZoneChange } from '../events/zoneChange';
 import type { PlanInput } from '../schedule/planContext';
 import { getSleepBlocks, isUnloggedSleepLikely, type SleepBlock } from '../schedule/sleepBlocks';
 import { DAY_MS, getMinutesBetween } from '../time/duration';
@@ -27,7 +28,9 @@ export function readRecentLog(
   rule: AgeRule,
   dayCount: number,
 ): RecentLog {
-  const recentSleeps = sleeps.filter((sleep) => (sleep.end ?? now) >= now - dayCount * DAY_MS);
+  const recentSleeps = getSleepsSinceZoneChange(sleeps, settings).filter(
+    (sleep) => (sleep.end ?? now) >= now - dayCount * DAY_MS,
+  );
   const forgottenSleeps = recentSleeps.filter((sleep) => sleep.isForgotten);
   const blocks = getSleepBlocks(recentSleeps);
   const samples: WakeSample[] = [];

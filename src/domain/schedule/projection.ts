@@ -16,7 +16,7 @@ export interface ProjectionContext {
 }
 
 /** Returns the latest end at which a nap still leaves enough awake time before bed. */
-function getLatestNapEnd({ day, rule }: ProjectionContext): number {
+export function getLatestNapEnd({ day, rule }: Pick<ProjectionContext, 'day' | 'rule'>): number {
   return addMinutes(day.bedWindowEnd, -Math.min(rule.wakeWindowMin, MAX_RESERVED_EVENING_MINUTES));
 }
 

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 
 import type { Baby } from '../baby/baby';
 import { getEventTime, type BabyEvent, type SleepKind } from '../events/event';
+import { getSleepsSinceZoneChange } from '../events/zoneChange';
 import { toClockTime } from '../time/calendar';
 import { getMinutesBetween, MINUTE_MS } from '../time/duration';
 import { getCalendarDate, getOffsetMs } from '../time/zonedTime';
@@ -62,7 +63,8 @@ export async function createExportCsv(
 ): Promise<string> {
   // The stored kind of a sleep can be stale, because the rule depends on the sleeps around it.
   const derivedKinds = new Map<string, SleepKind>();
-  await visitInChunks(await getClassifiedSleeps(events, baby, now), ({ kind, sourceEvents }) => {
+  const sleeps = getSleepsSinceZoneChange(await getClassifiedSleeps(events, baby, now), baby);
+  await visitInChunks(sleeps, ({ kind, sourceEvents }) => {
     for (const { id, isKindOverridden } of sourceEvents) if (!isKindOverridden) derivedKinds.set(id, kind);
   });
 

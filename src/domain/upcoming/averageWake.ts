@@ -4,6 +4,7 @@ import { listDatesUntil } from '../amount/calendarDays';
 import { sliceSleeps } from '../amount/sliceSleeps';
 import type { ScheduleSettings } from '../baby/baby';
 import type { ClassifiedSleep } from '../events/sleep';
+import { getSleepsSinceZoneChange } from '../events/zoneChange';
 import { isBedtimeBlock, isMorningBlock } from '../schedule/planContext';
 import { getScheduleDay, type ScheduleDay } from '../schedule/scheduleDay';
 import { getSleepBlocks } from '../schedule/sleepBlocks';
@@ -35,8 +36,9 @@ export function getAverageWake(
 ): AverageWake {
   const usualMinute = parseClockTime(settings.wakeTime);
   const earliestMinute = usualMinute - DAY_MINUTES / 2;
+  const currentZoneSleeps = getSleepsSinceZoneChange(sleeps, settings);
   const minutes = listDatesUntil(lastDate, AVERAGED_DAY_COUNT)
-    .flatMap((date) => findMorningWake(sleeps, getScheduleDay(settings, date)) ?? [])
+    .flatMap((date) => findMorningWake(currentZoneSleeps, getScheduleDay(settings, date)) ?? [])
     .map(
       (wake) => earliestMinute + wrapMinuteOfDay(getMinuteOfDay(wake, settings.timeZone) - earliestMinute),
     );

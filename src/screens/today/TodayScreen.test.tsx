@@ -78,6 +78,24 @@ describe('sleep that starts after 18:00', () => {
   });
 });
 
+describe('a wake soon after bedtime', () => {
+  const events = [...threeNaps, createSleep('19:00', '19:40')];
+
+  it('is a night waking', async () => {
+    await renderApp({ now: '19:45', events });
+
+    expect(await screen.findByLabelText('Night waking, 5 m, since 19:40')).toBeVisible();
+  });
+
+  it('gets a new bedtime after 30 minutes awake', async () => {
+    const services = await renderApp({ now: '19:45', events });
+
+    await advanceTo(services, '20:10');
+
+    expect(await screen.findByLabelText('Bedtime, 20:30, in 20 m')).toBeVisible();
+  });
+});
+
 describe('sleep button', () => {
   it('starts a sleep', async () => {
     await renderApp({ events: morning });

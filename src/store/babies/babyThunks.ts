@@ -1,6 +1,8 @@
 import type { Baby, BabyProfile } from '../../domain/baby/baby';
 import type { BabyInput } from '../../domain/baby/babySchema';
 import { getErrorCode } from '../../domain/errors';
+import { EVENT_TYPES } from '../../domain/events/event';
+import { receiveRevisions } from '../events/eventCacheSlice';
 import { requireConnection } from '../runtime/runtimeThunks';
 import type { AppThunk } from '../types';
 import {
@@ -19,13 +21,17 @@ export function createBaby(input: BabyInput, requestId: string): AppThunk<Promis
     const baby = await services.babies.createBaby(input, requestId);
     dispatch(receiveBaby(baby));
     dispatch(setActiveBaby(baby.id));
+    // A new baby's log is empty, so Today need not wait for the first load.
+    const emptyLog = { babyId: baby.id, revisions: [], cursor: 0, now: services.clock.getNow() };
+    for (const type of EVENT_TYPES) dispatch(receiveRevisions({ ...emptyLog, type }));
     return baby;
   };
 }
 
-export function updateBaby(babyId: string, changes: Partial<BabyProfile>): AppThunk<Promise<void>> {
+export function updateBaby(babyId: string, edits: Partial<BabyProfile>): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
     dispatch(requireConnection());
+    const changes = edits.timeZone ? { ...edits, timeZoneChangedAt: services.clock.getNow() } : edits;
     await services.babies.updateBaby(babyId, changes);
     dispatch(applyBabyChanges({ babyId, changes }));
   };

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { Baby } from '../../domain/baby/baby';
-import { classifySleeps } from '../../domain/events/classifySleeps';
+import { classifySleeps, getFinalClassificationTime } from '../../domain/events/classifySleeps';
 import { combineSleeps } from '../../domain/events/combineSleeps';
 import {
   compareEvents,
@@ -12,6 +12,7 @@ import {
 } from '../../domain/events/event';
 import { isLaterRevision, selectLatestRevision } from '../../domain/events/revision';
 import { findRunningSleep, type Sleep } from '../../domain/events/sleep';
+import { keepKindsBeforeZoneChange } from '../../domain/events/zoneChange';
 import type { EventCollection } from '../../services/events/eventService';
 import { selectBabyArgument } from '../babies/babySelectors';
 import { selectNow } from '../runtime/runtimeSlice';
@@ -73,15 +74,15 @@ export const selectSleepEvents = createEventsSelector('sleep');
 export const selectFeedings = createEventsSelector('feeding');
 export const selectDiapers = createEventsSelector('diaper');
 
-const selectCombinedSleeps = createBabySelector([selectSleepEvents], combineSleeps);
-
-const selectHasOpenSleep = createBabySelector([selectCombinedSleeps], (sleeps) =>
-  sleeps.some(({ end }) => end === null),
+const selectCombinedSleeps = createBabySelector([selectSleepEvents, selectBabyArgument], (events, baby) =>
+  keepKindsBeforeZoneChange(combineSleeps(events), baby),
 );
 
-/** Only an open sleep's kind depends on the time, so the clock's tick reclassifies nothing without one. */
+const selectFinalClassificationTime = createBabySelector([selectCombinedSleeps], getFinalClassificationTime);
+
+/** Stops advancing once every kind is final, so that the clock's tick then reclassifies nothing. */
 function selectClassificationTime(state: RootState, baby: Baby): number {
-  return selectHasOpenSleep(state, baby) ? selectNow(state) : 0;
+  return Math.min(selectNow(state), selectFinalClassificationTime(state, baby));
 }
 
 export const selectSleeps = createBabyListSelector(

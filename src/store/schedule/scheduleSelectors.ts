@@ -29,11 +29,12 @@ export const selectSuggestedDaySettings = createBabySelector([selectPlanInput], 
 
 export const selectSleepAmount = createBabySelector([selectPlanInput], getSleepAmount);
 
-/** True from bedtime to the morning wake. */
+/** True from bedtime, or a wake inside the bed window, to the morning wake. */
 export function selectIsNight(state: RootState, baby: Baby): boolean {
   const { state: sleepState, day } = selectSchedule(state, baby);
   const now = selectNow(state);
   if (sleepState.type === 'nightSleep' || sleepState.type === 'nightWaking') return true;
+  if (sleepState.type === 'awake' && sleepState.since >= day.bedWindowStart) return true;
   return now >= day.bedWindowEnd || (sleepState.type === 'unknown' && now < day.wakeTime);
 }
 

@@ -28,8 +28,13 @@ export interface HeroContent {
 /** Shrinks the display style until `headline` fits inside the arc. */
 function getHeadlineStyle(headline: string, scale: number): TextStyle {
   const { fontSize, lineHeight, letterSpacing } = typography.display;
-  const fontScale = scale * Math.min(1, HEADLINE_WIDTH / (headline.length * AVERAGE_GLYPH_WIDTH_EM * fontSize));
-  return { fontSize: fontSize * fontScale, letterSpacing: letterSpacing * fontScale, lineHeight: lineHeight * scale };
+  const fontScale =
+    scale * Math.min(1, HEADLINE_WIDTH / (headline.length * AVERAGE_GLYPH_WIDTH_EM * fontSize));
+  return {
+    fontSize: fontSize * fontScale,
+    letterSpacing: letterSpacing * fontScale,
+    lineHeight: lineHeight * scale,
+  };
 }
 
 export function HeroCard({

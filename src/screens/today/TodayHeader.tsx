@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { getAge } from '../../domain/age/age';
 import { useBaby, useBabySelector } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectToday } from '../../store/babies/babySelectors';
 import { FIXED_LAYOUT_FONT_SCALE, spacing } from '../../theme/tokens';
@@ -20,6 +21,7 @@ export function TodayHeader() {
   const { t } = useTranslation();
   const { formatAge, formatDate } = useFormatters();
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const baby = useBaby();
   const today = useBabySelector(selectToday);
   const age = formatAge(getAge(baby, today));
@@ -42,7 +44,7 @@ export function TodayHeader() {
               numberOfLines={1}
               maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
             >
-              {age} · {formatDate(today, 'short')}
+              {isCompact ? age : `${age} · ${formatDate(today, 'short')}`}
             </Text>
           </Column>
         </BabySwitcherButton>

@@ -14,7 +14,7 @@ const threeNaps = [
 
 it.each([
   ['the next nap', '12:48', morning, 'Next nap, 13:18, in 30 m'],
-  ['an overdue nap', '13:30', morning, 'Next nap, Nap time, planned for 13:18'],
+  ['an overdue nap', '13:30', morning, 'Ready for sleep, Nap time, planned for 13:18'],
   ['a running nap', '13:52', [...morning, createSleep('13:18', null)], 'Sleeping for, 34 m, since 13:18'],
   [
     'a nap of 2 hours',
@@ -23,7 +23,7 @@ it.each([
     'Sleeping for, 2 h, Consider waking',
   ],
   ['bedtime', '17:00', threeNaps, 'Bedtime, 18:20, in 1 h 20 m'],
-  ['an overdue bedtime', '18:40', threeNaps, 'Bedtime, Bedtime now, planned for 18:20'],
+  ['an overdue bedtime', '18:40', threeNaps, 'Ready for sleep, Bedtime now, planned for 18:20'],
   ['night sleep', '03:14', [createSleep('yesterday 23:40', null)], 'Sleeping for, 3 h 34 m, since 23:40'],
   ['a night waking', '02:12', [createSleep('yesterday 20:00', '02:00')], 'Night waking, 12 m, since 02:00'],
 ])('headlines %s', async (_description, now, events, expectedLabel) => {
@@ -187,7 +187,7 @@ describe('notices', () => {
 
     await pressButton('Yes, we’re up');
 
-    expect(screen.getByLabelText('Next nap, Nap time, planned for 06:10')).toBeVisible();
+    expect(screen.getByLabelText('Ready for sleep, Nap time, planned for 06:10')).toBeVisible();
   });
 
   it('starts the range from a confirmed early wake on the free tier', async () => {

@@ -57,7 +57,7 @@ export function HeroCard({
         aria-label={`${label}, ${headline}, ${pill.text}`}
         align="center"
         justify="flex-end"
-        style={{ height: ARC_BOX.height * scale, paddingBottom: 40 * scale }}
+        style={{ height: ARC_BOX.height * scale, paddingBottom: 36 * scale }}
       >
         {arc ? <DayArc {...arc} /> : <Waves height={36} />}
         {!arc && (
@@ -108,7 +108,12 @@ export function HeroCard({
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.hero },
-  pill: { paddingHorizontal: spacing.md + spacing.xxs, paddingVertical: 5, borderRadius: radii.pill },
+  pill: {
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.md + spacing.xxs,
+    paddingVertical: 5,
+    borderRadius: radii.pill,
+  },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -37,23 +37,33 @@ function getArc(plan: DayPlan, { now, formatTime }: TextContext): DayArcProps {
   };
 }
 
-function getNextSleepContent(sleep: PlannedSleep, plan: DayPlan, context: TextContext): HeroContent {
+function getNextSleepText(
+  sleep: PlannedSleep,
+  plan: DayPlan,
+  context: TextContext,
+): Omit<HeroContent, 'footer'> {
   const { t, now, formatTime, formatDuration } = context;
-  const isDue = sleep.dueAt <= now;
+  if (sleep.dueAt <= now) {
+    return {
+      label: t(sleep.kind === 'extraNap' ? 'today.hero.label.extraNap' : 'today.hero.label.due'),
+      headline: t(sleep.kind === 'bedtime' ? 'today.hero.bedtimeNow' : 'today.hero.napTime'),
+      pill: { text: t('today.hero.dueAt', { time: formatTime(sleep.dueAt) }), isAccented: true },
+    };
+  }
   const isTomorrow = plan.state.type === 'unknown' && now < plan.day.start;
-  const isEstimate = plan.state.type === 'unknown';
-  const countdown = t('today.hero.countdown', {
-    duration: formatDuration(getMinutesBetween(now, sleep.start)),
-  });
+  const duration = formatDuration(getMinutesBetween(now, sleep.start));
   return {
     label: t(isTomorrow ? 'today.hero.label.tomorrow' : `today.hero.label.${sleep.kind}`),
-    headline: isDue
-      ? t(sleep.kind === 'bedtime' ? 'today.hero.bedtimeNow' : 'today.hero.napTime')
-      : formatTime(sleep.start),
-    pill: {
-      text: isDue ? t('today.hero.dueAt', { time: formatTime(sleep.dueAt) }) : countdown,
-      isAccented: true,
-    },
+    headline: formatTime(sleep.start),
+    pill: { text: t('today.hero.countdown', { duration }), isAccented: true },
+  };
+}
+
+function getNextSleepContent(sleep: PlannedSleep, plan: DayPlan, context: TextContext): HeroContent {
+  const { t, formatTime } = context;
+  const isEstimate = plan.state.type === 'unknown';
+  return {
+    ...getNextSleepText(sleep, plan, context),
     footer: isEstimate
       ? t(plan.unloggedGap ? 'today.hero.gapEstimate' : 'today.hero.estimate', {
           time: formatTime(plan.morningWake.time),

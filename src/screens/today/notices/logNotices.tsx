@@ -4,6 +4,7 @@ import type { Baby } from '../../../domain/baby/baby';
 import type { Sleep } from '../../../domain/events/sleep';
 import { suggestLastSleep } from '../../../domain/schedule/missingSleep';
 import { floorToMinute, type Interval } from '../../../domain/time/duration';
+import { getCalendarDate } from '../../../domain/time/zonedTime';
 import { useBaby, useBabySelector } from '../../../hooks/useBaby';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSleepAnnotation } from '../../../hooks/useSleepAnnotation';
@@ -23,13 +24,14 @@ function useSleepEndingAt(wake: number): Sleep | undefined {
 
 function ForgottenTimerCard({ subject: sleep }: { subject: Sleep }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const openLogSheet = useLogSheet();
+  const date = formatDate(getCalendarDate(sleep.start, useBaby().timeZone), 'shortDayMonth');
   return (
     <NoticeCard
       icon="timer-alert-outline"
       title={t('today.notice.forgottenTimer.title')}
-      message={t('today.notice.forgottenTimer.message', { time: formatTime(sleep.start) })}
+      message={t('today.notice.forgottenTimer.message', { date, time: formatTime(sleep.start) })}
       actions={[
         {
           label: t('today.notice.forgottenTimer.action'),

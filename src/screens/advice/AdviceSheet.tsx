@@ -4,10 +4,11 @@ import { NoticeCard } from '../../components/NoticeCard';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Text } from '../../components/Text';
 import type { Advice } from '../../domain/schedule/advice';
-import { SettlingTips, SleepyCues } from './AdviceTips';
 import { getAdviceTopic, TOPIC_APPEARANCE } from './adviceTopic';
 import { FullScheduleCountdown } from './FullScheduleCountdown';
 import { RangeExplanation } from './RangeExplanation';
+import { SettlingTips } from './SettlingTips';
+import { SleepyCues } from './SleepyCues';
 
 export function AdviceSheet({ advice, onClose }: { advice: Advice; onClose: () => void }) {
   const { t } = useTranslation();

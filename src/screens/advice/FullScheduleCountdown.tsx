@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { Icon } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
-import { ItemText } from '../../components/ItemText';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { getAge } from '../../domain/age/age';
@@ -35,14 +34,14 @@ export function FullScheduleCountdown({ onNavigate }: { onNavigate?: () => void 
 
   return (
     <Card onPress={openAgeGuide}>
-      <Row gap="md">
-        <IconTile icon="calendar-star" tone="nap" />
-        <ItemText
-          title={t('advice.fullSchedule.title', { date: formatStartDate(startDate) })}
-          subtitle={formatCountdown(startDate)}
-        />
+      <CardHeader
+        icon="calendar-star"
+        tone="nap"
+        title={t('advice.fullSchedule.title', { date: formatStartDate(startDate) })}
+        subtitle={formatCountdown(startDate)}
+      >
         <Icon name="chevron-right" color="textSecondary" />
-      </Row>
+      </CardHeader>
       <Row aria-hidden gap="xs">
         {Array.from({ length: FULL_SCHEDULE_MIN_WEEKS }, (_, week) => (
           <View

@@ -1,6 +1,6 @@
 import type { Advice } from '../../domain/schedule/advice';
 import { addMinutes, getMinutesBetween, type Interval } from '../../domain/time/duration';
-import { formatWakeWindow } from '../growth/useStageText';
+import { formatWakeWindow } from '../growth/stageFacts';
 import { getElapsedContent } from '../today/hero/elapsedContent';
 import type { HeroContent } from '../today/hero/HeroCard';
 import type { TextContext } from '../today/textContext';

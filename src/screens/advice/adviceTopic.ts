@@ -17,6 +17,8 @@ export const TOPIC_APPEARANCE = {
   night: { icon: 'weather-night', tone: 'night' },
 } as const satisfies Record<string, IconTileProps>;
 
+export type AdviceAudience = 'newborn' | 'older';
+
 type AdviceTopic = keyof typeof TOPIC_APPEARANCE;
 
 export function getAdviceTopic({ phase, ageGroup, state, range, day }: Advice): AdviceTopic {

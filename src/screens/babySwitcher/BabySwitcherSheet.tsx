@@ -14,15 +14,17 @@ import { useAppNavigation } from '../../navigation/routes';
 import { setActiveBaby } from '../../store/babies/babiesSlice';
 import { selectBabies, selectToday } from '../../store/babies/babySelectors';
 import { useStateLabel } from '../today/useStateLabel';
+import { useBabyTone } from './useBabyTone';
 
 function BabyOption({ baby, onPress }: { baby: Baby; onPress: () => void }) {
   const { formatAge } = useFormatters();
   const activeBaby = useBaby();
   const today = useAppSelector((state) => selectToday(state, baby));
   const stateLabel = useStateLabel(baby);
+  const tone = useBabyTone(baby);
   return (
     <ListRow
-      leading={<Avatar name={baby.name} />}
+      leading={<Avatar name={baby.name} tone={tone} />}
       title={baby.name}
       subtitle={`${formatAge(getAge(baby, today))} · ${stateLabel}`}
       isSelected={baby.id === activeBaby.id}

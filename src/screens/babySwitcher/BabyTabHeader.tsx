@@ -7,24 +7,28 @@ import { TabHeader, type HeaderProps } from '../../components/screen/ScreenHeade
 import { Text } from '../../components/Text';
 import { useBaby } from '../../hooks/useBaby';
 import { useHasSeveralBabies } from '../../hooks/useHasSeveralBabies';
-import { FIXED_LAYOUT_FONT_SCALE } from '../../theme/tokens';
+import { FIXED_LAYOUT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { BabySwitcherButton } from './BabySwitcherButton';
+import { useBabyTone } from './useBabyTone';
+
+const NAME_HEIGHT = 20;
 
 function TitleWithBabyName({ children }: PropsWithChildren) {
-  const { name } = useBaby();
+  const baby = useBaby();
+  const tone = useBabyTone(baby);
   return (
     <BabySwitcherButton style={styles.switcher}>
       {children}
-      <Row>
+      <Row style={styles.name}>
         <Text
           variant="bodyStrong"
-          color="primary"
+          color={tone}
           numberOfLines={1}
           maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
         >
-          {name}
+          {baby.name}
         </Text>
-        <Icon name="chevron-down" size={20} color="primary" />
+        <Icon name="chevron-down" size={20} color={tone} />
       </Row>
     </BabySwitcherButton>
   );
@@ -37,5 +41,7 @@ export function BabyTabHeader(props: HeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  switcher: { maxWidth: '100%' },
+  switcher: { flexGrow: 1, paddingTop: NAME_HEIGHT, paddingBottom: spacing.xs },
+  // Absolute, so that a long name is truncated and does not wrap the header's trailing control.
+  name: { position: 'absolute', top: 0, left: 0, right: 0, minHeight: NAME_HEIGHT },
 });

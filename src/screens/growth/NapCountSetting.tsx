@@ -1,12 +1,11 @@
+import { sortBy } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { ErrorMessage } from '../../components/ErrorMessage';
-import { IconTile } from '../../components/IconTile';
-import { ItemText } from '../../components/ItemText';
-import { Row } from '../../components/Layout';
 import { NoticeCard } from '../../components/NoticeCard';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
@@ -20,13 +19,12 @@ import { selectNapCountSuggestion, selectScheduleDate } from '../../store/growth
 import { chooseNapCount } from '../../store/growth/growthThunks';
 import { useTheme } from '../../theme/theme';
 import { NapSuggestionCard } from './NapSuggestionCard';
-import { useStageText } from './useStageText';
+import { formatWakeWindow } from './stageFacts';
 
 /** Lets the owner hold or advance the nap count. Renders nothing under 13 weeks, when no naps are planned. */
 export function NapCountSetting() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatFacts } = useStageText();
   const { runRequest, isPending, errorMessage } = useRequest();
   const dispatch = useAppDispatch();
   const baby = useBaby();
@@ -36,7 +34,7 @@ export function NapCountSetting() {
   const napCount = getScheduleRule(baby, date).naps;
   const [requestedCount, setRequestedCount] = useState(napCount);
 
-  const options = getNapCountOptions(baby, date);
+  const options = sortBy(getNapCountOptions(baby, date), [({ rule }) => rule.naps]);
   const findOption = (count: number) => options.find((option) => option.rule.naps === count);
   const selectedOption = findOption(isPending ? requestedCount : napCount);
   if (!selectedOption) return null;
@@ -62,15 +60,15 @@ export function NapCountSetting() {
 
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon="sleep" tone="nap" />
-        <ItemText
-          title={t('growth.fact.naps')}
-          subtitle={t(isOwner ? 'growth.napCount.hint' : 'growth.napCount.ownerOnly')}
-        />
+      <CardHeader
+        icon="sleep"
+        tone="nap"
+        title={t('growth.fact.naps')}
+        subtitle={t(isOwner ? 'growth.napCount.hint' : 'growth.napCount.ownerOnly')}
+      >
         {isPending && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
         {!isOwner && <Text variant="heading">{napCount}</Text>}
-      </Row>
+      </CardHeader>
       {isOwner && (
         <SegmentedControl
           label={t('growth.fact.naps')}
@@ -86,7 +84,7 @@ export function NapCountSetting() {
       <Text variant="caption" color="textSecondary">
         {t(`growth.napCount.${selectedOption.type}`, {
           naps: t('growth.naps', { count: selectedCount }),
-          wakeWindow: formatFacts(selectedOption.rule).wakeWindow,
+          wakeWindow: formatWakeWindow(selectedOption.rule, t),
         })}
       </Text>
       {suggestion && <NapSuggestionCard suggestion={suggestion} />}

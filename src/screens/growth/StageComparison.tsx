@@ -9,14 +9,14 @@ import { Text } from '../../components/Text';
 import type { StageChange } from '../../domain/growth/stage';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { spacing } from '../../theme/tokens';
-import { STAGE_FACTS, useStageText } from './useStageText';
+import { formatStageFacts, STAGE_FACTS } from './stageFacts';
 
 /** Naps, wake windows and sleep need, before and after a stage change. */
 export function StageComparison({ change }: { change: StageChange }) {
   const { t } = useTranslation();
-  const { formatFacts } = useStageText();
   const isCompact = useIsCompactLayout();
-  const [beforeFacts, afterFacts] = [formatFacts(change.before), formatFacts(change.after)];
+  const beforeFacts = formatStageFacts(change.before, t);
+  const afterFacts = formatStageFacts(change.after, t);
 
   return (
     <ListGroup>
@@ -39,10 +39,12 @@ export function StageComparison({ change }: { change: StageChange }) {
               </Text>
               <Row canWrap style={styles.values}>
                 {isChanged && <Text color="textSecondary">{values.before}</Text>}
-                {isChanged && <Icon name="arrow-right" size={16} color="textSecondary" />}
-                <Text variant="subheading" color={isChanged ? 'primary' : 'text'}>
-                  {values.after}
-                </Text>
+                <Row gap="sm">
+                  {isChanged && <Icon name="arrow-right" size={16} color="textSecondary" />}
+                  <Text variant="subheading" color={isChanged ? 'primary' : 'text'}>
+                    {values.after}
+                  </Text>
+                </Row>
                 {!isChanged && (
                   <Text variant="caption" color="textSecondary">
                     {t('growth.comparison.same')}

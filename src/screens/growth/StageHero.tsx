@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import type { AgeRule } from '../../domain/age/ageRule';
 import { spacing } from '../../theme/tokens';
 import { DayShape } from './DayShape';
-import { STAGE_FACTS, useStageText } from './useStageText';
+import { formatStageFacts, STAGE_FACTS } from './stageFacts';
 
 interface StageHeroProps {
   label: string;
@@ -19,7 +19,7 @@ interface StageHeroProps {
 /** The shape and figures of a typical day under `rule`. */
 export function StageHero({ label, headline, rule }: StageHeroProps) {
   const { t } = useTranslation();
-  const facts = useStageText().formatFacts(rule);
+  const facts = formatStageFacts(rule, t);
   const figures = STAGE_FACTS.map(({ key }) => (
     <Column key={key} accessible align="center">
       <Text variant="subheading" color="onSky">

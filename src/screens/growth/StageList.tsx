@@ -12,7 +12,8 @@ import { useBaby } from '../../hooks/useBaby';
 import { useTheme } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
 import { DayShape } from './DayShape';
-import { STAGE_FACTS, useStageText } from './useStageText';
+import { formatStageFacts, STAGE_FACTS } from './stageFacts';
+import { useStageText } from './useStageText';
 
 interface StageRowProps {
   stage: AgeRule;
@@ -45,9 +46,9 @@ function StageMarker({ isPast, isCurrent }: Omit<StageRowProps, 'stage'>) {
 function StageRow({ stage, isPast, isCurrent }: StageRowProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatAgeRange, formatFacts, formatStartDate } = useStageText();
+  const { formatAgeRange, formatStartDate } = useStageText();
   const baby = useBaby();
-  const facts = formatFacts(stage);
+  const facts = formatStageFacts(stage, t);
   return (
     <Row accessible gap="md" align="stretch">
       <StageMarker isPast={isPast} isCurrent={isCurrent} />

@@ -46,7 +46,7 @@ describe('the nap count in the age guide', () => {
 
     await pressControl('radio', '3 naps');
 
-    expect(await screen.findByText(/^Ahead at 3 naps, with 2 h–2 h 45 awake/)).toBeVisible();
+    expect(await screen.findByText(/^Planning 3 naps early, with 2 h – 2 h 45 awake/)).toBeVisible();
     expect(server.babies.get('baby').napCountOverride).toEqual({ naps: 3, ageRuleNaps: 4 });
   });
 

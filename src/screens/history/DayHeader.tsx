@@ -75,5 +75,5 @@ export const DayHeader = memo(function DayHeader({ day, filter }: DayHeaderProps
 }, isEqual);
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: spacing.sm },
+  header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

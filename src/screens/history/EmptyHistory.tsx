@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { EVENT_TYPE_APPEARANCE } from '../../components/eventAppearance';
 import { Column } from '../../components/Layout';
 import { Skeleton } from '../../components/Skeleton';
 import { FREE_HISTORY_DAYS, type HistoryFilter } from '../../domain/history/historyItems';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
-import { LockedCard } from '../premium/LockedCard';
-import { TYPE_APPEARANCE } from './FilterChips';
+import { LockedLink } from '../premium/LockedLink';
 import { useOlderDays } from './useOlderDays';
 
 /** Fills the screen while there is no entry to list. */
@@ -17,7 +17,7 @@ export function EmptyHistory({ filter, onAdd }: { filter: HistoryFilter; onAdd: 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { status, errorMessage, retryAction } = useOlderDays(filter);
-  const icon = filter === 'all' ? 'clock-outline' : TYPE_APPEARANCE[filter].icon;
+  const icon = filter === 'all' ? 'clock-outline' : EVENT_TYPE_APPEARANCE[filter].icon;
   const addAction = { label: t('history.add'), onPress: onAdd };
 
   switch (status) {
@@ -47,15 +47,21 @@ export function EmptyHistory({ filter, onAdd }: { filter: HistoryFilter; onAdd: 
         <Column style={styles.locked}>
           <EmptyState
             icon={icon}
-            message={t('history.empty.recent', { days: FREE_HISTORY_DAYS })}
+            title={t('history.empty.title.recent', { days: FREE_HISTORY_DAYS })}
+            message={t('history.empty.hint')}
             action={addAction}
           />
-          <LockedCard feature="fullHistory" />
+          <LockedLink feature="fullHistory" />
         </Column>
       );
     case 'complete':
       return (
-        <EmptyState icon={icon} message={t(`history.empty.${filter}`)} action={addAction}>
+        <EmptyState
+          icon={icon}
+          title={t(`history.empty.title.${filter}`)}
+          message={t(filter === 'all' ? 'history.empty.firstEntry' : 'history.empty.hint')}
+          action={addAction}
+        >
           <Button label={t('history.import')} variant="text" onPress={() => navigation.navigate('Import')} />
         </EmptyState>
       );

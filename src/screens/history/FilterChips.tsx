@@ -3,17 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
-import { EVENT_APPEARANCE } from '../../components/eventAppearance';
+import { EVENT_TYPE_APPEARANCE } from '../../components/eventAppearance';
 import { EVENT_TYPES } from '../../domain/events/event';
 import type { HistoryFilter } from '../../domain/history/historyItems';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { spacing } from '../../theme/tokens';
-
-export const TYPE_APPEARANCE = {
-  sleep: EVENT_APPEARANCE.nap,
-  feeding: EVENT_APPEARANCE.bottle,
-  diaper: EVENT_APPEARANCE.wet,
-};
 
 interface FilterChipsProps {
   value: HistoryFilter;
@@ -30,8 +24,8 @@ export function FilterChips({ value, onChange }: FilterChipsProps) {
         {EVENT_TYPES.map((type) => (
           <Chip
             key={type}
-            tone={TYPE_APPEARANCE[type].tone}
-            icon={isCompact ? undefined : TYPE_APPEARANCE[type].icon}
+            tone={EVENT_TYPE_APPEARANCE[type].tone}
+            icon={isCompact ? undefined : EVENT_TYPE_APPEARANCE[type].icon}
             label={t(`common.eventType.${type}`)}
             isSelected={value === type}
             onPress={() => onChange(type)}
@@ -43,5 +37,5 @@ export function FilterChips({ value, onChange }: FilterChipsProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { marginTop: -spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  container: { marginTop: -spacing.sm, paddingHorizontal: spacing.lg },
 });

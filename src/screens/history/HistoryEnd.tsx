@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { NoticeCard } from '../../components/NoticeCard';
+import { OfflineCard } from '../../components/OfflineCard';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import type { HistoryFilter } from '../../domain/history/historyItems';
@@ -16,14 +17,7 @@ export function HistoryEnd({ filter }: { filter: HistoryFilter }) {
   return (
     <View style={styles.container}>
       {(status === 'idle' || status === 'loading') && <Skeleton heights={[64, 64, 64]} />}
-      {status === 'offline' && (
-        <NoticeCard
-          icon="cloud-off-outline"
-          tone="neutral"
-          title={t('errors.offline')}
-          message={t('history.offline')}
-        />
-      )}
+      {status === 'offline' && <OfflineCard message={t('history.offline')} />}
       {status === 'failed' && (
         <NoticeCard
           icon="alert-outline"

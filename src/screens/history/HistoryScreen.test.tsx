@@ -79,7 +79,7 @@ describe('entries', () => {
     await pressButton(/^09:00/);
     await pressButton('Save');
 
-    expect(await screen.findByText('Not synced · Wet')).toBeVisible();
+    expect(await screen.findByText('Not sent · Wet')).toBeVisible();
   });
 
   it('merges naps that two caregivers logged', async () => {

@@ -5,8 +5,9 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import type { DailyAverages, Insights } from '../../domain/insights/insights';
 import { useFormatters } from '../../hooks/useFormatters';
-import { formatWakeWindow } from '../growth/useStageText';
-import { Figure, useFigureFormatters, type FigureProps } from './Figure';
+import { formatWakeWindow } from '../growth/stageFacts';
+import { Figure, type FigureProps } from './Figure';
+import { useFigureFormatters } from './useFigureFormatters';
 
 const MIN_CARD_WIDTH = 132;
 

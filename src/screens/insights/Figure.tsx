@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useFormatters } from '../../hooks/useFormatters';
 import type { Tone } from '../../theme/colors';
 
 export interface FigureProps {
@@ -11,15 +10,6 @@ export interface FigureProps {
   value: string | null;
   detail?: string;
   tone?: Tone;
-}
-
-/** Formatters that pass a missing figure through as null. */
-export function useFigureFormatters() {
-  const { formatDuration, formatNumber } = useFormatters();
-  return {
-    formatMinutes: (minutes: number | null) => (minutes === null ? null : formatDuration(minutes)),
-    formatCount: (count: number | null) => (count === null ? null : formatNumber(count)),
-  };
 }
 
 export function Figure({ label, value, detail, tone }: FigureProps) {

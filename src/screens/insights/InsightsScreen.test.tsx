@@ -71,7 +71,7 @@ it('shows the figures of a tapped day', async () => {
   await pressBar('2027-01-08');
 
   expect(await screen.findByLabelText('Friday 8 January')).toHaveTextContent(
-    /13 hOn target.*Night sleep11 hNaps2 · 2 h/,
+    /13 hOn target.*Night sleep11 hNaps2\(2 h\)/,
   );
 });
 
@@ -142,7 +142,7 @@ it('agrees with Today and History on the same log', async () => {
   await pressControl('tab', 'Insights');
   await pressBar('2027-01-08');
   expect(await screen.findByLabelText('Friday 8 January')).toHaveTextContent(
-    /14 h 17 mOn target.*Naps2 · 2 h 37 m.*Feedings2Diapers1/,
+    /14 h 17 mOn target.*Naps2\(2 h 37 m\).*Feedings2Diapers1/,
   );
 });
 

@@ -21,13 +21,13 @@ import { PatternCard } from './PatternCard';
 import { TotalsCard } from './TotalsCard';
 import { useInsights } from './useInsights';
 
-interface CardsProps {
+interface InsightCardsProps {
   insights: Insights;
   onSelectDate: (date: CalendarDate) => void;
 }
 
 /** Memoized, so that stepping through days in the sheet does not render the charts again. */
-const Cards = memo(function Cards({ insights, onSelectDate }: CardsProps) {
+const InsightCards = memo(function InsightCards({ insights, onSelectDate }: InsightCardsProps) {
   return (
     <>
       <TotalsCard insights={insights} onSelectDate={onSelectDate} />
@@ -56,14 +56,19 @@ function PeriodInsights({ dayCount }: { dayCount: number }) {
         action={action}
       />
     ) : (
-      <EmptyState icon="cloud-off-outline" message={t('common.firstLoadOffline')} action={action} />
+      <EmptyState
+        icon="cloud-off-outline"
+        title={t('errors.offline')}
+        message={t('common.firstLoadOffline')}
+        action={action}
+      />
     );
   }
 
   const selectedDay = insights.days.find(({ date }) => date === selectedDate);
   return (
     <>
-      <Cards insights={insights} onSelectDate={setSelectedDate} />
+      <InsightCards insights={insights} onSelectDate={setSelectedDate} />
       {selectedDay && (
         <DaySheet
           day={selectedDay}

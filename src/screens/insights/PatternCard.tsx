@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AccessibleChart, type ChartProps } from './charts/ChartParts';
+import { AccessibleChart, type ChartProps } from './charts/AccessibleChart';
 import { PatternChart } from './charts/PatternChart';
 import { useSleepTimesText } from './useSleepTimesText';
 

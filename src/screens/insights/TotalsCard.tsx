@@ -7,15 +7,18 @@ import { Text } from '../../components/Text';
 import type { DayInsights } from '../../domain/insights/dayInsights';
 import type { Insights } from '../../domain/insights/insights';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AccessibleChart, Legend, type ChartProps } from './charts/ChartParts';
+import { AccessibleChart, type ChartProps } from './charts/AccessibleChart';
+import { Legend } from './charts/Legend';
 import { TotalsChart } from './charts/TotalsChart';
 import { getDayStatus } from './dayStatus';
-import { Figure, useFigureFormatters } from './Figure';
+import { Figure } from './Figure';
+import { useFigureFormatters } from './useFigureFormatters';
 
-export function TotalsCard({
-  insights,
-  onSelectDate,
-}: { insights: Insights } & Pick<ChartProps, 'onSelectDate'>) {
+interface TotalsCardProps extends Pick<ChartProps, 'onSelectDate'> {
+  insights: Insights;
+}
+
+export function TotalsCard({ insights, onSelectDate }: TotalsCardProps) {
   const { t } = useTranslation();
   const { formatDate, formatDuration } = useFormatters();
   const { formatMinutes } = useFigureFormatters();

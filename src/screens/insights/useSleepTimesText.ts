@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { SleepSegment } from '../../domain/insights/dayInsights';
 import { useFormatters } from '../../hooks/useFormatters';
 
-/** Returns a function that puts a day of the pattern chart into words for screen readers. */
+/** Returns a function that formats a day's `segments` as text for screen readers. */
 export function useSleepTimesText(): (segments: SleepSegment[]) => string {
   const { t } = useTranslation();
   const { formatMinuteOfDay } = useFormatters();

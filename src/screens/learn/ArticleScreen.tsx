@@ -13,8 +13,8 @@ import { LockedCard } from '../premium/LockedCard';
 import { ArticleHeader } from './article/ArticleHeader';
 import { ArticleMarkdown } from './article/ArticleMarkdown';
 import { SourceList } from './article/SourceList';
-import { useMarkArticleRead } from './articleNotices';
 import { ArticleRow } from './ArticleRow';
+import { useMarkArticleRead } from './unreadArticle';
 import { useArticleBody } from './useArticleBodies';
 import { useIsArticleLocked } from './useIsArticleLocked';
 
@@ -56,7 +56,8 @@ function Reader({ article }: { article: Article }) {
     return (
       <EmptyState
         icon="alert-outline"
-        message={t('learn.reader.readFailed')}
+        title={t('learn.reader.failed.title')}
+        message={t('learn.reader.failed.message')}
         action={{ label: t('common.retry'), onPress: retryRead }}
       />
     );

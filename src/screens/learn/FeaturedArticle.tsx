@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
+import { MoonCard } from '../../components/MoonCard';
+import { SkyBadge } from '../../components/SkyBadge';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Article } from '../../data/articles/catalog';
@@ -12,7 +13,6 @@ import { useBaby } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { getCurrentHeadline } from './articleText';
-import { MoonCard } from './MoonCard';
 import { useArticleBody } from './useArticleBodies';
 import { useIsArticleLocked } from './useIsArticleLocked';
 
@@ -28,7 +28,7 @@ export function FeaturedArticle({ article, age }: { article: Article; age: Age }
     <Touchable onPress={() => navigation.navigate('Article', { articleId: article.id })}>
       <MoonCard>
         <Row>
-          <Badge tone="notice" label={`${name} · ${formatAge(age)}`} />
+          <SkyBadge tone="notice" label={`${name} · ${formatAge(age)}`} />
         </Row>
         <Text variant="heading" color="onSky">
           {getCurrentHeadline(t, article)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
+import { DismissButton } from '../../components/DismissButton';
 import { IconTile } from '../../components/IconTile';
 import { TextField } from '../../components/inputs/TextField';
 import { Column, Row } from '../../components/Layout';
@@ -23,7 +23,7 @@ const TOOLS = [
   { name: 'calculator', route: 'WakeWindowCalculator', icon: 'timer-outline', tone: 'diaper' },
 ] as const;
 
-function Tools() {
+function ToolCards() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isCompact = useIsCompactLayout();
@@ -49,11 +49,11 @@ function Tools() {
   );
 }
 
-function Library() {
+function ArticleLibrary() {
   const { t } = useTranslation();
   return (
     <>
-      <Tools />
+      <ToolCards />
       {CATEGORIES.map((category) => (
         <Fragment key={category}>
           <SectionHeader title={t(`learn.category.${category}`)} />
@@ -85,19 +85,9 @@ export function KnowledgeSection() {
         autoCapitalize="none"
         autoComplete="off"
         returnKeyType="search"
-        trailing={
-          text !== '' && (
-            <IconButton
-              icon="close"
-              label={t('learn.search.clear')}
-              color="textSecondary"
-              hasBackground={false}
-              onPress={clearText}
-            />
-          )
-        }
+        trailing={text !== '' && <DismissButton label={t('learn.search.clear')} onPress={clearText} />}
       />
-      {query === '' ? <Library /> : <SearchResults query={query} onClear={clearText} />}
+      {query === '' ? <ArticleLibrary /> : <SearchResults query={query} onClear={clearText} />}
     </>
   );
 }

@@ -63,6 +63,15 @@ describe('the notice on Today', () => {
     expect(screen.queryByText(/likely now/)).toBeNull();
   });
 
+  it('goes away when it is dismissed', async () => {
+    await renderApp(morning);
+    await screen.findByText(/4-month regression likely now/);
+
+    await pressButton('Dismiss');
+
+    expect(screen.queryByText(/likely now/)).toBeNull();
+  });
+
   it('does not offer a locked article', async () => {
     await renderApp({ ...morning, babies: [createBaby({ ageWeeks: 38, premiumExpiresAt: null })] });
     await screen.findByText('Sleep, last 24 h');

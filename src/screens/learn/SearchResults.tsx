@@ -42,7 +42,8 @@ export function SearchResults({ query, onClear }: { query: string; onClear: () =
       {articleIds.length === 0 ? (
         <EmptyState
           icon="magnify"
-          message={t('learn.search.empty')}
+          title={t('learn.search.noResults.title')}
+          message={t('learn.search.noResults.message')}
           action={{ label: t('learn.search.showAll'), onPress: onClear }}
         />
       ) : (

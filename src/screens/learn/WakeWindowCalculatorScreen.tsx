@@ -5,6 +5,7 @@ import { EVENT_APPEARANCE } from '../../components/eventAppearance';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { MoonCard } from '../../components/MoonCard';
 import { Screen } from '../../components/screen/Screen';
 import { StackHeader } from '../../components/screen/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -15,7 +16,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { AgePicker } from './AgePicker';
 import { ArticleRow } from './ArticleRow';
-import { MoonCard } from './MoonCard';
 import { useBabyAge } from './useBabyAge';
 
 function WindowList({ rule }: { rule: AgeRule }) {
@@ -36,7 +36,11 @@ function WindowList({ rule }: { rule: AgeRule }) {
                   ? t('learn.calculator.beforeBed')
                   : t('learn.calculator.beforeNap', { number: napIndex + 1 })
               }
-              value={formatDuration(getWakeWindowMinutes(rule, napIndex))}
+              trailing={
+                <Text variant="bodyStrong" color="primary">
+                  {formatDuration(getWakeWindowMinutes(rule, napIndex))}
+                </Text>
+              }
             />
           );
         })}

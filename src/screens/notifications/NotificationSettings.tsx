@@ -17,7 +17,7 @@ export function NotificationSettings() {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectUserSettings);
   const permissionIssue = useAppSelector(selectPermissionIssue);
-  const isCompactLayout = useIsCompactLayout();
+  const isCompact = useIsCompactLayout();
 
   return (
     <>
@@ -25,7 +25,7 @@ export function NotificationSettings() {
       {permissionIssue && <PermissionCard issue={permissionIssue} />}
       <ListGroup>
         <SwitchRow
-          leading={!isCompactLayout && <IconTile icon="bell-outline" tone="nap" />}
+          leading={!isCompact && <IconTile icon="bell-outline" tone="nap" />}
           title={t('notifications.channel.reminders')}
           subtitle={t('notifications.settings.reminders')}
           value={settings.remindersEnabled}
@@ -38,7 +38,7 @@ export function NotificationSettings() {
           />
         )}
         <SwitchRow
-          leading={!isCompactLayout && <IconTile icon="account-heart-outline" tone="feeding" />}
+          leading={!isCompact && <IconTile icon="account-heart-outline" tone="feeding" />}
           title={t('notifications.channel.caregivers')}
           subtitle={t('notifications.settings.caregivers')}
           value={settings.pushEnabled}

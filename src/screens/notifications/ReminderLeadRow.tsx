@@ -18,7 +18,7 @@ interface ReminderLeadRowProps {
 
 export function ReminderLeadRow({ minutes, onChange }: ReminderLeadRowProps) {
   const { t } = useTranslation();
-  const isCompactLayout = useIsCompactLayout();
+  const isCompact = useIsCompactLayout();
 
   function changeLead(deltaMinutes: number) {
     const leadMinutes = clamp(minutes + deltaMinutes, MIN_REMINDER_LEAD_MINUTES, MAX_REMINDER_LEAD_MINUTES);
@@ -30,7 +30,7 @@ export function ReminderLeadRow({ minutes, onChange }: ReminderLeadRowProps) {
 
   return (
     <ListRow
-      leading={!isCompactLayout && <IconTile icon="timer-sand" tone="nap" />}
+      leading={!isCompact && <IconTile icon="timer-sand" tone="nap" />}
       title={t('notifications.settings.lead.title')}
       subtitle={t('notifications.settings.lead.value', { minutes })}
       trailing={

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { ErrorMessage } from '../../components/ErrorMessage';
-import { IconTile } from '../../components/IconTile';
-import { ItemText } from '../../components/ItemText';
-import { Row } from '../../components/Layout';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import type { ScheduleMode } from '../../domain/baby/baby';
@@ -15,7 +13,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { dismissNotice } from '../../store/account/accountSlice';
 import { selectIsOwner } from '../../store/babies/babySelectors';
 import { selectModeErrors } from '../../store/personalization/personalizationSlice';
-import { selectOfferId } from './personalizationNotices';
+import { selectOfferId } from './offerSelectors';
 
 const MODES: ScheduleMode[] = ['ageBased', 'personalized'];
 
@@ -36,13 +34,16 @@ export function ScheduleModeSetting() {
 
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon="creation" tone="nap" />
-        <ItemText
-          title={t('personalization.title')}
-          subtitle={t(`personalization.description.${scheduleMode}`, { name })}
-        />
-      </Row>
+      <CardHeader
+        icon="creation"
+        tone="nap"
+        title={
+          isOwner
+            ? t('personalization.title')
+            : t('personalization.currentMode', { mode: t(`personalization.mode.${scheduleMode}`) })
+        }
+        subtitle={t(`personalization.description.${scheduleMode}`, { name })}
+      />
       {isOwner && (
         <SegmentedControl
           label={t('personalization.title')}

@@ -11,7 +11,7 @@ const createWeek = (bedtime) =>
 it('offers personalized mode with the measured accuracy', async () => {
   await renderApp({ now: '08:00', events: createWeek('19:30') });
 
-  expect(await screen.findByText(/typically within 0 minutes; the age guide, 30/)).toBeVisible();
+  expect(await screen.findByText(/typically 0 minutes off, against 30 for the age guide/)).toBeVisible();
 });
 
 it('plans from the log once the offer is accepted', async () => {

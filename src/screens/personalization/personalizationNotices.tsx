@@ -3,35 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import type { IconName } from '../../components/Icon';
 import { NoticeCard } from '../../components/NoticeCard';
-import { getAge } from '../../domain/age/age';
-import { getAgeRule } from '../../domain/age/ageRule';
-import type { Baby, BabyProfile, DaySettings } from '../../domain/baby/baby';
-import { isPersonalizedClearlyCloser, type ModeErrors } from '../../domain/personalization/modeComparison';
+import type { BabyProfile, DaySettings } from '../../domain/baby/baby';
+import type { ModeErrors } from '../../domain/personalization/modeComparison';
 import { useBaby, useBabySelector } from '../../hooks/useBaby';
 import { useBabyUpdate } from '../../hooks/useBabyUpdate';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppDispatch } from '../../hooks/useStore';
-import { dismissNotice, selectIsNoticeDismissed } from '../../store/account/accountSlice';
-import { selectIsOwner, selectToday } from '../../store/babies/babySelectors';
-import { selectModeErrors } from '../../store/personalization/personalizationSlice';
-import { selectIsNight, selectSuggestedDaySettings } from '../../store/schedule/scheduleSelectors';
-import type { RootState } from '../../store/types';
+import { dismissNotice } from '../../store/account/accountSlice';
 import { defineNotice, type Notice } from '../today/notices/notice';
-
-type OfferName = 'modeOffer' | 'timesOffer';
-
-/** A declined offer returns at the baby's next stage. */
-export function selectOfferId(state: RootState, baby: Baby, offerName: OfferName): string {
-  return `${offerName}:${baby.id}:${getAgeRule(getAge(baby, selectToday(state, baby)).weeks).minWeeks}`;
-}
-
-function selectCanOffer(state: RootState, baby: Baby, offerName: OfferName): boolean {
-  return (
-    selectIsOwner(state, baby) &&
-    !selectIsNight(state, baby) &&
-    !selectIsNoticeDismissed(state, selectOfferId(state, baby, offerName))
-  );
-}
+import { selectModeOffer, selectOfferId, selectTimesOffer, type OfferName } from './offerSelectors';
 
 interface OfferCardProps {
   offerName: OfferName;
@@ -90,14 +70,6 @@ function TimesOfferCard({ subject: settings }: { subject: DaySettings }) {
 }
 
 export const personalizationNotices: Notice[] = [
-  defineNotice(
-    (state, baby) =>
-      selectCanOffer(state, baby, 'timesOffer') ? selectSuggestedDaySettings(state, baby) : null,
-    TimesOfferCard,
-  ),
-  defineNotice((state, baby) => {
-    const errors = selectModeErrors(state, baby);
-    const isOpen = baby.scheduleMode === 'ageBased' && selectCanOffer(state, baby, 'modeOffer');
-    return isOpen && errors && isPersonalizedClearlyCloser(errors) ? errors : null;
-  }, ModeOfferCard),
+  defineNotice(selectTimesOffer, TimesOfferCard),
+  defineNotice(selectModeOffer, ModeOfferCard),
 ];

@@ -6,6 +6,7 @@ import { ErrorMessage } from '../../components/ErrorMessage';
 import type { IconTileProps } from '../../components/IconTile';
 import { Column } from '../../components/Layout';
 import { NoticeCard } from '../../components/NoticeCard';
+import { OfflineCard } from '../../components/OfflineCard';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { getSavingPercent, PLANS, type Plan } from '../../domain/premium/plans';
@@ -22,17 +23,9 @@ const APPEARANCE_BY_OUTCOME: Record<IncompleteOutcome, IconTileProps> = {
   nothingToRestore: { icon: 'magnify', tone: 'neutral' },
 };
 
-function MissingOffers({ isOnline, hasFailed, reloadOffers }: ReturnType<typeof useOffers>) {
+function OffersPlaceholder({ isOnline, hasFailed, reloadOffers }: ReturnType<typeof useOffers>) {
   const { t } = useTranslation();
-  if (!isOnline) {
-    return (
-      <NoticeCard
-        icon="cloud-off-outline"
-        title={t('errors.offline')}
-        message={t('premium.offers.offline')}
-      />
-    );
-  }
+  if (!isOnline) return <OfflineCard message={t('premium.offers.offline')} />;
   if (!hasFailed) return <Skeleton heights={PLANS.map(() => PLAN_OPTION_HEIGHT)} />;
   return (
     <NoticeCard
@@ -68,7 +61,7 @@ export function Checkout() {
           ))}
         </Column>
       ) : (
-        <MissingOffers {...offersState} />
+        <OffersPlaceholder {...offersState} />
       )}
       {outcome && (
         <NoticeCard

@@ -22,12 +22,18 @@ export function LegalLinks({ children }: PropsWithChildren) {
   return (
     <Row canWrap justify="center" style={styles.links}>
       {children}
-      <Button variant="text" label={t('premium.legal.terms.link')} onPress={() => setOpenDocument('terms')} />
-      <Button
-        variant="text"
-        label={t('premium.legal.privacy.link')}
-        onPress={() => setOpenDocument('privacy')}
-      />
+      <Row canWrap justify="center" style={styles.links}>
+        <Button
+          variant="text"
+          label={t('premium.legal.terms.link')}
+          onPress={() => setOpenDocument('terms')}
+        />
+        <Button
+          variant="text"
+          label={t('premium.legal.privacy.link')}
+          onPress={() => setOpenDocument('privacy')}
+        />
+      </Row>
       {openDocument && (
         <Sheet title={t(`premium.legal.${openDocument}.title`)} onRequestClose={() => setOpenDocument(null)}>
           {SECTIONS_BY_DOCUMENT[openDocument].map((section) => (
@@ -45,5 +51,5 @@ export function LegalLinks({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  links: { columnGap: spacing.sm },
+  links: { maxWidth: '100%', columnGap: spacing.sm },
 });

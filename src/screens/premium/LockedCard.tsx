@@ -2,7 +2,7 @@ import { NoticeCard } from '../../components/NoticeCard';
 import type { PremiumFeature } from '../../domain/premium/access';
 import { useLockedContent } from './useLockedContent';
 
-/** Stands among free content where a locked feature would continue. */
+/** Replaces the locked part of a screen that also has free content. */
 export function LockedCard({ feature }: { feature: PremiumFeature }) {
   const { action, ...content } = useLockedContent(feature);
   return <NoticeCard {...content} tone="nap" actions={[action]} />;

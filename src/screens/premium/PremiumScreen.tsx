@@ -1,25 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge } from '../../components/Badge';
-import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { SkyBanner } from '../../components/illustrations/SkyBanner';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
 import { hasSubscription, type PremiumStatus } from '../../domain/premium/premiumStatus';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Tone } from '../../theme/colors';
-import { spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/theme';
+import { radii, spacing } from '../../theme/tokens';
+import { BenefitList, BenefitSummary } from './Benefits';
 import { Checkout } from './Checkout';
 import { LegalLinks } from './LegalLinks';
 import { SubscriptionDetails } from './SubscriptionDetails';
 import { usePremiumStatus } from './usePremiumStatus';
 
 const BANNER_HEIGHT = 136;
-const BENEFITS = ['schedule', 'upcoming', 'insights', 'sharing'] as const;
 
 const TONE_BY_STATUS: Record<PremiumStatus['type'], Tone> = {
   trial: 'notice',
@@ -38,10 +37,10 @@ const TONE_BY_STATUS: Record<PremiumStatus['type'], Tone> = {
 function PremiumBanner() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { top } = useSafeAreaInsets();
+  const { colors } = useTheme();
   return (
     <SkyBanner height={BANNER_HEIGHT}>
-      <View style={[styles.closeButton, { top: top + spacing.xs }]}>
+      <View style={[styles.closeButton, { backgroundColor: colors.skyDeep }]}>
         <IconButton
           icon="close"
           label={t('common.close')}
@@ -54,17 +53,13 @@ function PremiumBanner() {
   );
 }
 
-function PremiumActions({ status }: { status: PremiumStatus }) {
-  if (status.type === 'unverified') return <LegalLinks />;
-  return hasSubscription(status) ? <SubscriptionDetails /> : <Checkout />;
-}
-
 export function PremiumScreen() {
   const { t } = useTranslation();
   const { status, label, explanation } = usePremiumStatus();
+  const canSubscribe = status.type !== 'unverified' && !hasSubscription(status);
   return (
     <Screen banner={<PremiumBanner />}>
-      <Column gap="sm" align="center">
+      <Column gap="sm" align="center" style={styles.heading}>
         <Text role="heading" variant="title" align="center">
           {t('premium.title')}
         </Text>
@@ -73,20 +68,23 @@ export function PremiumScreen() {
           {explanation}
         </Text>
       </Column>
-      <Column gap="xs" style={styles.benefits}>
-        {BENEFITS.map((benefit) => (
-          <Row key={benefit} gap="sm" align="flex-start">
-            <Icon name="check" color="primary" />
-            <Text>{t(`premium.benefit.${benefit}`)}</Text>
-          </Row>
-        ))}
-      </Column>
-      <PremiumActions status={status} />
+      {canSubscribe ? (
+        <>
+          <BenefitSummary />
+          <Checkout />
+        </>
+      ) : (
+        <>
+          {hasSubscription(status) && <SubscriptionDetails />}
+          <BenefitList />
+          <LegalLinks />
+        </>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  closeButton: { position: 'absolute', right: spacing.sm },
-  benefits: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  closeButton: { position: 'absolute', top: spacing.sm, right: spacing.lg, borderRadius: radii.pill },
+  heading: { paddingTop: spacing.xs },
 });

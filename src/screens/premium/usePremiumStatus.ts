@@ -19,6 +19,7 @@ export function usePremiumStatus() {
 
   return {
     status,
+    endDate: date,
     label:
       status.type === 'trial'
         ? t('premium.status.trial.label', { count: status.daysLeft })

@@ -1,11 +1,9 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '../../components/IconTile';
 import { MoonIllustration } from '../../components/illustrations/MoonIllustration';
+import { InfoList } from '../../components/InfoList';
 import { Column } from '../../components/Layout';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { NoticeCard } from '../../components/NoticeCard';
 import { Screen } from '../../components/screen/Screen';
 import { StackHeader } from '../../components/screen/ScreenHeader';
@@ -14,10 +12,10 @@ import { Text } from '../../components/Text';
 import { LegalLinks } from '../premium/LegalLinks';
 
 const DATA_TOPICS = [
-  { name: 'server', icon: 'cloud-outline', tone: 'night' },
-  { name: 'phone', icon: 'cellphone', tone: 'diaper' },
-  { name: 'access', icon: 'account-lock-outline', tone: 'nap' },
-  { name: 'control', icon: 'tray-arrow-up', tone: 'feeding' },
+  { key: 'server', icon: 'cloud-outline', tone: 'night' },
+  { key: 'phone', icon: 'cellphone', tone: 'diaper' },
+  { key: 'access', icon: 'account-lock-outline', tone: 'nap' },
+  { key: 'control', icon: 'tray-arrow-up', tone: 'feeding' },
 ] as const;
 
 export function AboutScreen() {
@@ -41,16 +39,13 @@ export function AboutScreen() {
         message={t('settings.about.medical.message')}
       />
       <SectionHeader title={t('settings.about.data')} />
-      <ListGroup>
-        {DATA_TOPICS.map(({ name, ...appearance }) => (
-          <ListRow
-            key={name}
-            leading={<IconTile {...appearance} />}
-            title={t(`settings.about.${name}.title`)}
-            subtitle={t(`settings.about.${name}.message`)}
-          />
-        ))}
-      </ListGroup>
+      <InfoList
+        items={DATA_TOPICS}
+        getText={(key) => ({
+          title: t(`settings.about.${key}.title`),
+          subtitle: t(`settings.about.${key}.message`),
+        })}
+      />
       <LegalLinks />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { IconTile, type IconTileProps } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
@@ -10,25 +11,22 @@ import {
   updatePreferences,
   type Preferences,
 } from '../../store/preferences/preferencesSlice';
+import { getPreferenceOptions } from './preferenceOptions';
 
-interface PreferenceRowProps<Name extends keyof Preferences> extends IconTileProps {
-  name: Name;
-  title: string;
-  options: { value: Preferences[Name]; title: string; subtitle?: string }[];
+interface PreferenceRowProps extends IconTileProps {
+  name: keyof Preferences;
 }
 
 /** Shows one preference, and opens a sheet with its options. */
-export function PreferenceRow<Name extends keyof Preferences>({
-  name,
-  title,
-  options,
-  ...appearance
-}: PreferenceRowProps<Name>) {
+export function PreferenceRow({ name, ...appearance }: PreferenceRowProps) {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const selectedValue = useAppSelector((state) => selectPreferences(state)[name]);
   const [isOpen, setIsOpen] = useState(false);
+  const title = t(`settings.${name}.title`);
+  const options = getPreferenceOptions(t)[name];
 
-  function selectValue(value: Preferences[Name]) {
+  function selectValue(value: Preferences[typeof name]) {
     setIsOpen(false);
     dispatch(updatePreferences({ [name]: value }));
   }

@@ -2,10 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { ErrorMessage } from '../../components/ErrorMessage';
-import { IconTile } from '../../components/IconTile';
-import { ItemText } from '../../components/ItemText';
-import { Row } from '../../components/Layout';
 import { getZoneCity } from '../../domain/time/zonedTime';
 import { useBaby, useBabySelector } from '../../hooks/useBaby';
 import { useBabyUpdate } from '../../hooks/useBabyUpdate';
@@ -21,13 +19,12 @@ export function TimeZoneSetting() {
   const deviceZone = useAppSelector(selectDeviceLocale).timeZone;
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon="earth" tone="diaper" />
-        <ItemText
-          title={t('settings.timeZone.title', { city: getZoneCity(baby.timeZone) })}
-          subtitle={t('settings.timeZone.message')}
-        />
-      </Row>
+      <CardHeader
+        icon="earth"
+        tone="diaper"
+        title={t('settings.timeZone.title', { city: getZoneCity(baby.timeZone) })}
+        subtitle={t('settings.timeZone.message')}
+      />
       {isOwner && deviceZone !== baby.timeZone && (
         <Button
           isCompact

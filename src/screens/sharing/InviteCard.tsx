@@ -11,6 +11,7 @@ import type { Invite } from '../../domain/sharing/invite';
 import { getCalendarDate } from '../../domain/time/zonedTime';
 import { useBaby } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasSeveralBabies } from '../../hooks/useHasSeveralBabies';
 import { useRequest } from '../../hooks/useRequest';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -44,6 +45,7 @@ export function InviteCard({ invite }: { invite: Invite }) {
   const { formatDate } = useFormatters();
   const { device } = useServices();
   const { name, timeZone } = useBaby();
+  const hasSeveralBabies = useHasSeveralBabies();
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirmation();
   const revokeRequest = useRequest();
@@ -79,6 +81,11 @@ export function InviteCard({ invite }: { invite: Invite }) {
       <Text variant="caption" color="textSecondary" align="center">
         {t('sharing.invite.validity', { date })}
       </Text>
+      {hasSeveralBabies && (
+        <Text variant="captionStrong" align="center">
+          {t('sharing.invite.singleBaby', { name })}
+        </Text>
+      )}
       <ErrorMessage message={revokeRequest.errorMessage ?? shareRequest.errorMessage} />
       <Button label={t('sharing.invite.share')} icon="share-variant" onPress={shareCode} />
     </Card>

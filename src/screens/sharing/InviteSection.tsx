@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { ErrorMessage } from '../../components/ErrorMessage';
-import { IconTile } from '../../components/IconTile';
-import { ItemText } from '../../components/ItemText';
-import { Row } from '../../components/Layout';
 import { NoticeCard } from '../../components/NoticeCard';
+import { OfflineCard } from '../../components/OfflineCard';
 import { Skeleton } from '../../components/Skeleton';
 import { MAX_MEMBER_COUNT } from '../../domain/baby/baby';
 import { INVITE_VALIDITY_DAYS, type Invite } from '../../domain/sharing/invite';
@@ -63,13 +62,12 @@ function NewInvite({ openInviteCount, onCreated }: NewInviteProps) {
   if (!isFirstInvite) return button;
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon="email-heart-outline" tone="feeding" />
-        <ItemText
-          title={t('sharing.newInvite.title')}
-          subtitle={t('sharing.newInvite.message', { days: INVITE_VALIDITY_DAYS })}
-        />
-      </Row>
+      <CardHeader
+        icon="email-heart-outline"
+        tone="feeding"
+        title={t('sharing.newInvite.title')}
+        subtitle={t('sharing.newInvite.message', { days: INVITE_VALIDITY_DAYS })}
+      />
       {button}
     </Card>
   );
@@ -80,14 +78,11 @@ export function InviteSection() {
   const { invites, hasFailed, retrySubscription, addInvite } = useOpenInvites(useBaby().id);
   const isOnline = useAppSelector(selectIsOnline);
 
-  if (!invites && !isOnline) {
-    return <NoticeCard icon="cloud-off-outline" title={t('errors.offline')} message={t('sharing.offline')} />;
-  }
+  if (!invites && !isOnline) return <OfflineCard message={t('sharing.offline')} />;
   if (hasFailed) {
     return (
       <NoticeCard
-        icon="alert-circle-outline"
-        tone="error"
+        icon="alert-outline"
         title={t('sharing.loadFailed')}
         actions={[{ label: t('common.retry'), onPress: retrySubscription }]}
       />

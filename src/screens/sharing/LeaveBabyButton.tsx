@@ -5,6 +5,7 @@ import { useBaby } from '../../hooks/useBaby';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectOutboxEntries } from '../../store/events/eventSelectors';
 import { leaveBaby } from '../../store/sharing/sharingThunks';
+import { getConfirmedActionText } from './confirmedActionText';
 import { useReturnToToday } from './useReturnToToday';
 
 export function LeaveBabyButton() {
@@ -15,18 +16,13 @@ export function LeaveBabyButton() {
   const hasUnsentChanges = useAppSelector((state) =>
     selectOutboxEntries(state).some(({ revision }) => revision.babyId === id),
   );
+  const { dialog, ...text } = getConfirmedActionText(t, 'leave', name);
   return (
     <ConfirmedRequestButton
-      label={t('sharing.leave.label', { name })}
+      {...text}
       variant="destructiveText"
-      dialog={{
-        title: t('sharing.leave.title', { name }),
-        message: t(hasUnsentChanges ? 'sharing.leave.unsentMessage' : 'sharing.leave.message'),
-        confirmLabel: t('sharing.leave.confirm'),
-        isDestructive: true,
-      }}
+      dialog={hasUnsentChanges ? { ...dialog, message: t('sharing.leave.unsentMessage') } : dialog}
       sendRequest={(requestId) => dispatch(leaveBaby(id, requestId))}
-      successMessage={t('sharing.leave.success', { name })}
       onSuccess={returnToToday}
     />
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/Avatar';
+import { getAvatarTone } from '../../components/avatarTone';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
@@ -14,17 +15,16 @@ import { sortMembers } from '../../domain/sharing/members';
 import { getCalendarDate } from '../../domain/time/zonedTime';
 import { useBaby, useBabySelector } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOwner, selectMembers } from '../../store/babies/babySelectors';
 import { selectUserId } from '../../store/runtime/runtimeSlice';
 import type { Tone } from '../../theme/colors';
 import { MemberSheet } from './MemberSheet';
 
-const AVATAR_TONES: Tone[] = ['nap', 'feeding', 'diaper', 'notice', 'night', 'success'];
-
 interface MemberRowProps {
   member: Membership;
-  tone: Tone | undefined;
+  tone: Tone;
   onManage: () => void;
 }
 
@@ -32,17 +32,19 @@ function MemberRow({ member, tone, onManage }: MemberRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { timeZone } = useBaby();
+  const isCompact = useIsCompactLayout();
   const isCurrentUser = useAppSelector(selectUserId) === member.userId;
   const canManage = useBabySelector(selectIsOwner) && !isCurrentUser;
   const name = member.displayName;
   const date = formatDate(getCalendarDate(member.joinedAt, timeZone), 'withYear');
-  const ownerBadge = member.role === 'owner' && <Badge label={t('sharing.members.owner')} tone="nap" />;
+  const isOwnerRow = member.role === 'owner';
+  const ownerBadge = isOwnerRow && !isCompact && <Badge label={t('sharing.members.owner')} tone="nap" />;
 
   return (
     <ListRow
       leading={<Avatar name={name} tone={tone} />}
       title={isCurrentUser ? t('sharing.members.currentUser', { name }) : name}
-      subtitle={t('sharing.members.since', { date })}
+      subtitle={isOwnerRow && isCompact ? t('sharing.members.owner') : t('sharing.members.since', { date })}
       trailing={canManage ? <Icon name="dots-horizontal" /> : ownerBadge}
       onPress={canManage ? onManage : undefined}
     />
@@ -71,7 +73,7 @@ export function MemberList() {
           <MemberRow
             key={member.userId}
             member={member}
-            tone={AVATAR_TONES[index]}
+            tone={getAvatarTone(index)}
             onManage={() => setSelectedUserId(member.userId)}
           />
         ))}

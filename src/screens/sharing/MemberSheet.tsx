@@ -6,28 +6,21 @@ import { Text } from '../../components/Text';
 import type { Membership } from '../../domain/baby/baby';
 import { useAppDispatch } from '../../hooks/useStore';
 import { revokeMember } from '../../store/sharing/sharingThunks';
+import { getConfirmedActionText } from './confirmedActionText';
 import { TransferBabyButton } from './TransferBabyButton';
 
 export function MemberSheet({ member, onClose }: { member: Membership; onClose: () => void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const name = member.displayName;
   return (
-    <Sheet title={name} onRequestClose={onClose}>
+    <Sheet title={member.displayName} onRequestClose={onClose}>
       <Text color="textSecondary">{t('sharing.members.permissions')}</Text>
       <TransferBabyButton newOwner={member} onSuccess={onClose} />
       <ConfirmedRequestButton
-        label={t('sharing.remove.label', { name })}
+        {...getConfirmedActionText(t, 'remove', member.displayName)}
         variant="destructive"
         icon="account-remove-outline"
-        dialog={{
-          title: t('sharing.remove.title', { name }),
-          message: t('sharing.remove.message', { name }),
-          confirmLabel: t('sharing.remove.confirm'),
-          isDestructive: true,
-        }}
         sendRequest={(requestId) => dispatch(revokeMember(member, requestId))}
-        successMessage={t('sharing.remove.success', { name })}
         onSuccess={onClose}
       />
     </Sheet>

@@ -23,6 +23,14 @@ describe('the owner', () => {
     expect(device.sharedTexts).toEqual([expect.stringMatching(/Mila.*16 January.*: K7MQ42$/)]);
   });
 
+  it('is told that a code covers only one of several babies', async () => {
+    await openSharing({ babies: [createBaby(), createBaby({ id: 'twin', name: 'Noah' })] });
+
+    await pressButton('Invite');
+
+    expect(screen.getByText(/^This code is for Mila only/)).toBeVisible();
+  });
+
   it('revokes a code', async () => {
     await openSharing();
     await pressButton('Invite');

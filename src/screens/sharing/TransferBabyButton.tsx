@@ -4,29 +4,22 @@ import { ConfirmedRequestButton } from '../../components/ConfirmedRequestButton'
 import type { Membership } from '../../domain/baby/baby';
 import { useAppDispatch } from '../../hooks/useStore';
 import { transferBaby } from '../../store/sharing/sharingThunks';
+import { getConfirmedActionText } from './confirmedActionText';
 
-export function TransferBabyButton({
-  newOwner,
-  onSuccess,
-}: {
+interface TransferBabyButtonProps {
   newOwner: Membership;
   onSuccess?: () => void;
-}) {
+}
+
+export function TransferBabyButton({ newOwner, onSuccess }: TransferBabyButtonProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const name = newOwner.displayName;
   return (
     <ConfirmedRequestButton
-      label={t('sharing.transfer.label', { name })}
+      {...getConfirmedActionText(t, 'transfer', newOwner.displayName)}
       variant="secondary"
       icon="account-key-outline"
-      dialog={{
-        title: t('sharing.transfer.title', { name }),
-        message: t('sharing.transfer.message', { name }),
-        confirmLabel: t('sharing.transfer.confirm'),
-      }}
       sendRequest={(requestId) => dispatch(transferBaby(newOwner, requestId))}
-      successMessage={t('sharing.transfer.success', { name })}
       onSuccess={onSuccess}
     />
   );

@@ -6,7 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectNow } from '../../store/runtime/runtimeSlice';
 
-/** Follows a baby's open invites, oldest first. `invites` is undefined until the server has answered. */
+/** Subscribes to a baby's open invites, oldest first. `invites` is undefined until the first snapshot. */
 export function useOpenInvites(babyId: string) {
   const { sharing } = useServices();
   const now = useAppSelector(selectNow);

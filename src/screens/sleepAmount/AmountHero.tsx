@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
+import { SkyBadge } from '../../components/SkyBadge';
 import { SkyCard } from '../../components/SkyCard';
 import { Text } from '../../components/Text';
 import type { SleepAmount } from '../../domain/amount/sleepAmount';
@@ -49,7 +49,10 @@ export function AmountHero({ amount }: { amount: SleepAmount }) {
             <Text variant="title" color="onSky" maxFontSizeMultiplier={1}>
               {formatDuration(amount.totalMinutes)}
             </Text>
-            <Badge label={t(`sleepAmount.status.${amount.status}`)} {...STATUS_APPEARANCE[amount.status]} />
+            <SkyBadge
+              label={t(`sleepAmount.status.${amount.status}`)}
+              {...STATUS_APPEARANCE[amount.status]}
+            />
           </Column>
           <Icon name="white-balance-sunny" size={16} color="accent" />
         </Column>

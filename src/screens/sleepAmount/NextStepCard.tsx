@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import type { Action } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import { NoticeCard } from '../../components/NoticeCard';

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -25,8 +24,8 @@ function DayRow({ day: { date, totalMinutes, rule, status } }: { day: CalendarDa
   const isComplete = status !== 'incomplete';
   const hasSleep = totalMinutes > 0;
   const total = formatDuration(totalMinutes);
-  const verdict = t(isComplete ? `sleepAmount.status.${status}` : 'sleepAmount.week.partlyLogged');
-  const summary = hasSleep ? `${total}, ${verdict}` : t('sleepAmount.week.notLogged');
+  const statusLabel = t(isComplete ? `sleepAmount.status.${status}` : 'sleepAmount.week.partlyLogged');
+  const summary = hasSleep ? `${total}, ${statusLabel}` : t('sleepAmount.week.notLogged');
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: FIXED_LAYOUT_FONT_SCALE };
 
   return (
@@ -54,29 +53,19 @@ function DayRow({ day: { date, totalMinutes, rule, status } }: { day: CalendarDa
 export const RecentDays = memo(function RecentDays() {
   const { t } = useTranslation();
   const days = useBabySelector(selectRecentDays);
-  const judgedCount = days.filter((day) => day.status !== 'incomplete').length;
+  const completeDayCount = days.filter((day) => day.status !== 'incomplete').length;
   const onTargetCount = days.filter((day) => day.status === 'onTarget').length;
   const hasPartialDay = days.some((day) => day.status === 'incomplete' && day.totalMinutes > 0);
 
-  if (days.every((day) => day.totalMinutes === 0)) {
-    return (
-      <>
-        <SectionHeader title={t('sleepAmount.week.title')} />
-        <EmptyState icon="chart-bar" message={t('sleepAmount.week.empty')} />
-      </>
-    );
+  function getSubtitle(): string {
+    if (completeDayCount > 0)
+      return t('sleepAmount.week.summary', { count: completeDayCount, onTargetCount });
+    return t(hasPartialDay ? 'sleepAmount.week.noFullDay' : 'sleepAmount.week.empty');
   }
 
   return (
     <>
-      <SectionHeader
-        title={t('sleepAmount.week.title')}
-        subtitle={
-          judgedCount > 0
-            ? t('sleepAmount.week.summary', { count: judgedCount, onTargetCount })
-            : t('sleepAmount.week.noFullDay')
-        }
-      />
+      <SectionHeader title={t('sleepAmount.week.title')} subtitle={getSubtitle()} />
       <Card>
         {days.map((day) => (
           <DayRow key={day.date} day={day} />

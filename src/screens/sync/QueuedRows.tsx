@@ -15,6 +15,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectToday } from '../../store/babies/babySelectors';
 import { dequeueRevision, setRevisionRefused } from '../../store/events/outboxSlice';
 import { spacing } from '../../theme/tokens';
+import { joinDetails } from '../log/useEventText';
 
 export function QueuedRow({ revision }: { revision: BabyEvent }) {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export function QueuedRow({ revision }: { revision: BabyEvent }) {
     <ListRow
       leading={<IconTile {...EVENT_APPEARANCE[revision.kind]} />}
       title={revision.deleted ? t('sync.deletion', { name }) : name}
-      subtitle={[babyName, date, time].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(babyName, date, time)}
     />
   );
 }

@@ -17,7 +17,7 @@ import { QueuedRow, RefusedRow } from './QueuedRows';
 
 const MAX_WAITING_ROWS = 20;
 
-function OfflineCard() {
+function ConnectionCard() {
   const { t } = useTranslation();
   const { events } = useServices();
   const hasNetwork = useAppSelector(selectIsOnline);
@@ -40,7 +40,7 @@ function SyncSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <Sheet title={t('sync.title')} onRequestClose={onClose}>
-      {isOffline && <OfflineCard />}
+      {isOffline && <ConnectionCard />}
       {!isOffline && waiting.length + refused.length === 0 && (
         <NoticeCard
           icon="cloud-check-outline"

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { IconTile } from '../../components/IconTile';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { InfoList } from '../../components/InfoList';
 import { useBaby } from '../../hooks/useBaby';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/runtime/runtimeSlice';
@@ -38,16 +36,13 @@ export function ExportIntro({ onExport }: { onExport: () => void }) {
         message={t('transfer.export.message', { name })}
       />
       <OfflineNotice message={t('transfer.export.offline')} />
-      <ListGroup>
-        {FACTS.map(({ key, ...tile }) => (
-          <ListRow
-            key={key}
-            leading={<IconTile {...tile} />}
-            title={t(`transfer.export.${key}.title`)}
-            subtitle={t(`transfer.export.${key}.message`)}
-          />
-        ))}
-      </ListGroup>
+      <InfoList
+        items={FACTS}
+        getText={(key) => ({
+          title: t(`transfer.export.${key}.title`),
+          subtitle: t(`transfer.export.${key}.message`),
+        })}
+      />
     </ExportFrame>
   );
 }

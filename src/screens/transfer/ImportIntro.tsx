@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
+import { InfoList } from '../../components/InfoList';
 import { Row } from '../../components/Layout';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { FORMAT_NAMES } from '../../domain/transfer/formats/layout';
 import { MAX_FILE_MEGABYTES } from '../../domain/transfer/importFile';
@@ -46,16 +44,13 @@ export function ImportIntro({ onChooseFiles }: { onChooseFiles: () => void }) {
           ))}
         </Row>
       </Card>
-      <ListGroup>
-        {INSTRUCTIONS.map(({ key, ...tile }) => (
-          <ListRow
-            key={key}
-            leading={<IconTile {...tile} />}
-            title={t(`transfer.intro.${key}.title`)}
-            subtitle={t(`transfer.intro.${key}.message`, { limit: MAX_FILE_MEGABYTES })}
-          />
-        ))}
-      </ListGroup>
+      <InfoList
+        items={INSTRUCTIONS}
+        getText={(key) => ({
+          title: t(`transfer.intro.${key}.title`),
+          subtitle: t(`transfer.intro.${key}.message`, { limit: MAX_FILE_MEGABYTES }),
+        })}
+      />
     </ImportFrame>
   );
 }

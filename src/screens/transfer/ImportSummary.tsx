@@ -8,13 +8,12 @@ import { LogSummaryCard } from './LogSummaryCard';
 import { ImportFrame } from './TransferFrame';
 import { TransferHeading } from './TransferHeading';
 
-export function ImportSummary({
-  summary,
-  onChooseFiles,
-}: {
+interface ImportSummaryProps {
   summary: LogSummary;
   onChooseFiles: () => void;
-}) {
+}
+
+export function ImportSummary({ summary, onChooseFiles }: ImportSummaryProps) {
   const { t } = useTranslation();
   const { name } = useBaby();
   return (

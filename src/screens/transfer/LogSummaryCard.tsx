@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { EVENT_APPEARANCE } from '../../components/eventAppearance';
+import { EVENT_TYPE_APPEARANCE } from '../../components/eventAppearance';
 import { IconTile } from '../../components/IconTile';
-import { Moon } from '../../components/illustrations/Moon';
-import { NightSky } from '../../components/illustrations/NightSky';
 import { Column, Row } from '../../components/Layout';
+import { MoonCard } from '../../components/MoonCard';
 import { Text } from '../../components/Text';
 import { EVENT_TYPES, type EventType } from '../../domain/events/event';
 import { getCalendarDate } from '../../domain/time/zonedTime';
@@ -14,18 +13,12 @@ import type { LogSummary } from '../../domain/transfer/logSummary';
 import { useBaby } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { radii, spacing } from '../../theme/tokens';
-
-const TYPE_APPEARANCE = {
-  sleep: EVENT_APPEARANCE.nap,
-  feeding: EVENT_APPEARANCE.bottle,
-  diaper: EVENT_APPEARANCE.wet,
-};
+import { spacing } from '../../theme/tokens';
 
 function TypeCount({ type, count }: { type: EventType; count: number }) {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
-  const appearance = TYPE_APPEARANCE[type];
+  const appearance = EVENT_TYPE_APPEARANCE[type];
   return (
     <Card
       accessible
@@ -52,34 +45,28 @@ export function LogSummaryCard({ label, summary }: { label: string; summary: Log
   );
 
   return (
-    <Column gap="sm">
-      <NightSky style={styles.sky}>
-        <Row gap="sm" align="flex-start">
-          <Column isFlexible gap="xs">
-            <Text variant="captionStrong" color="accent">
-              {label}
-            </Text>
-            <Text role="heading" variant="title" color="onSky">
-              {t('transfer.summary.total', { count: summary.totalCount })}
-            </Text>
-          </Column>
-          <Moon size={44} />
-        </Row>
+    <>
+      <MoonCard>
+        <Text variant="captionStrong" color="accent">
+          {label}
+        </Text>
+        <Text role="heading" variant="title" color="onSky">
+          {t('transfer.summary.total', { count: summary.totalCount })}
+        </Text>
         <Text color="onSkySecondary">
           {firstDate === lastDate ? firstDate : `${firstDate} – ${lastDate}`}
         </Text>
-      </NightSky>
-      <Tiles gap="sm" align="stretch">
+      </MoonCard>
+      <Tiles gap="md" align="stretch">
         {EVENT_TYPES.map((type) => (
           <TypeCount key={type} type={type} count={summary.counts[type]} />
         ))}
       </Tiles>
-    </Column>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  sky: { gap: spacing.xs, padding: spacing.xl, borderRadius: radii.hero },
   tile: { alignItems: 'center', padding: spacing.md },
   columnTile: { flex: 1, gap: spacing.xs },
   rowTile: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { ErrorCode } from '../../domain/errors';
 
@@ -25,9 +26,9 @@ export function TransferFailure({
       icon={isOffline ? 'cloud-off-outline' : 'alert-outline'}
       title={title}
       message={isOffline ? offlineMessage : t(`errors.${errorCode}`)}
-      action={{ label: t('common.retry'), onPress: onRetry }}
     >
       {children}
+      <Button label={t('common.retry')} onPress={onRetry} />
     </EmptyState>
   );
 }

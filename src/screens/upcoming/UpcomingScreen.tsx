@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit/string';
 import { useState } from 'react';
 
 import { Badge } from '../../components/Badge';
@@ -65,7 +66,7 @@ function UpcomingDays() {
       <ErrorMessage message={errorMessage} />
       <DateStrip days={days} selectedDate={day.date} onSelect={setSelectedDate} />
       <SectionHeader
-        title={formatDate(day.date, 'long')}
+        title={upperFirst(formatDate(day.date, 'long'))}
         subtitle={estimate ? wakeSource : t('upcoming.rhythm.noClockTimes')}
         trailing={<Badge label={t('upcoming.estimate')} tone="notice" />}
       />

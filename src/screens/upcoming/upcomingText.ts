@@ -1,15 +1,15 @@
 import type { DayEstimate, UpcomingDay } from '../../domain/upcoming/upcomingDay';
-import { formatWakeWindow } from '../growth/useStageText';
+import { formatWakeWindow } from '../growth/stageFacts';
 import type { TextContext } from '../today/textContext';
 
 /** Returns, for example, "14:35–16:45, between naps 3 and 4". */
 export function describeLongestStretch({ longestStretch, naps }: DayEstimate, context: TextContext): string {
   const { t, formatTimeRange } = context;
-  const previous = longestStretch.previousNapCount;
+  const { previousNapCount } = longestStretch;
   const range = formatTimeRange(longestStretch);
-  if (previous === naps.length) return t('upcoming.outing.beforeWindDown', { range });
-  if (previous === 0) return t('upcoming.outing.afterWake', { range });
-  return t('upcoming.outing.betweenNaps', { range, previous, next: previous + 1 });
+  if (previousNapCount === naps.length) return t('upcoming.outing.beforeWindDown', { range });
+  if (previousNapCount === 0) return t('upcoming.outing.afterWake', { range });
+  return t('upcoming.outing.betweenNaps', { range, previous: previousNapCount, next: previousNapCount + 1 });
 }
 
 function getPlanLines(estimate: DayEstimate, { t, formatTime, formatTimeRange }: TextContext) {

@@ -7,7 +7,8 @@ import { DAY_MINUTES } from '../../../domain/time/duration';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTheme } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
-import { AxisLabel, DayTarget, type ChartProps } from './ChartParts';
+import { DayTarget, type ChartProps } from './AccessibleChart';
+import { AxisLabel } from './AxisLabel';
 import { useChartColors } from './useChartColors';
 import { useDateLabels } from './useDateLabels';
 
@@ -24,7 +25,7 @@ export function DayTrack({ segments, height }: { segments: SleepSegment[]; heigh
   const chartColors = useChartColors();
   const shape = { height, borderRadius: height / 4 };
   return (
-    <View style={[shape, { backgroundColor: colors.muted }]}>
+    <View style={[styles.track, shape, { backgroundColor: colors.muted }]}>
       {segments.map(({ kind, startMinute, endMinute }, index) => (
         <View
           key={index}
@@ -84,6 +85,7 @@ export function PatternChart({ days, onSelectDate }: ChartProps) {
 }
 
 const styles = StyleSheet.create({
+  track: { overflow: 'hidden' },
   segment: { position: 'absolute', minWidth: 2 },
   timeAxis: { marginTop: spacing.xs },
   timeLabel: { flex: 1 },

@@ -5,7 +5,8 @@ import { Row } from '../../../components/Layout';
 import type { DayInsights } from '../../../domain/insights/dayInsights';
 import { WEEK_DAY_COUNT } from '../../../domain/insights/insights';
 import { spacing } from '../../../theme/tokens';
-import { AxisLabel, DayTarget, type ChartProps } from './ChartParts';
+import { DayTarget, type ChartProps } from './AccessibleChart';
+import { AxisLabel } from './AxisLabel';
 import { useChartColors } from './useChartColors';
 import { useDateLabels } from './useDateLabels';
 

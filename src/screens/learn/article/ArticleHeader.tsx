@@ -29,7 +29,7 @@ function Illustration({ article }: { article: Article }) {
           <Icon name={ARTICLE_APPEARANCE[article.id].icon} size={52} color="accent" />
         </View>
       </View>
-      <Waves height={48} frontColor={colors.wave} />
+      <Waves height={48} frontColor={applyOpacity(colors.wave, 0.3)} />
     </NightSky>
   );
 }

@@ -2,11 +2,14 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import Markdown, { hasParents, type RenderRules } from 'react-native-markdown-display';
 
 import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { fontFamilies, spacing } from '../../../theme/tokens';
 
 const styles = StyleSheet.create({
+  body: { marginBottom: spacing.sm },
+  callout: { flexDirection: 'row', marginTop: spacing.sm },
   prose: { fontSize: 17, lineHeight: 26 },
   strong: { fontFamily: fontFamilies.bold },
   heading: { marginTop: spacing.md, marginBottom: -spacing.xs },
@@ -15,7 +18,7 @@ const styles = StyleSheet.create({
 /** Renders with the UI kit, so that articles follow the theme and the limits on text scaling. */
 const RULES: RenderRules = {
   body: (node, children) => (
-    <Column key={node.key} gap="md">
+    <Column key={node.key} gap="md" style={styles.body}>
       {children}
     </Column>
   ),
@@ -26,8 +29,9 @@ const RULES: RenderRules = {
   ),
   paragraph: (node, children) => <Column key={node.key}>{children}</Column>,
   blockquote: (node, children) => (
-    <Card key={node.key} tone="notice">
-      {children}
+    <Card key={node.key} tone="notice" style={styles.callout}>
+      <Icon name="shield-alert-outline" size={24} color="notice" />
+      <Column isFlexible>{children}</Column>
     </Card>
   ),
   bullet_list: (node, children) => (

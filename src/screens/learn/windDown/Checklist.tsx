@@ -6,6 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { ItemText } from '../../../components/ItemText';
 import { Row } from '../../../components/Layout';
 import { ListGroup } from '../../../components/ListGroup';
+import { MoonCard } from '../../../components/MoonCard';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { WindDownStep } from '../../../domain/windDown/windDown';
@@ -18,7 +19,6 @@ import { setCheckedStepIds } from '../../../store/windDown/windDownThunks';
 import { useTheme } from '../../../theme/theme';
 import { radii, spacing } from '../../../theme/tokens';
 import { ArticleRow } from '../ArticleRow';
-import { MoonCard } from '../MoonCard';
 import { getStepName } from './stepName';
 
 function ProgressCard({ checkedCount, stepCount }: { checkedCount: number; stepCount: number }) {

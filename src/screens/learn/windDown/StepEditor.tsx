@@ -48,6 +48,7 @@ function StepRow({ name, isFirst, isLast, onEdit, onMove }: StepRowProps) {
       <IconButton
         icon="arrow-up"
         label={t('learn.windDown.moveUp', { name })}
+        color="textSecondary"
         hasBackground={false}
         isDisabled={isFirst}
         onPress={() => onMove(-1)}
@@ -55,6 +56,7 @@ function StepRow({ name, isFirst, isLast, onEdit, onMove }: StepRowProps) {
       <IconButton
         icon="arrow-down"
         label={t('learn.windDown.moveDown', { name })}
+        color="textSecondary"
         hasBackground={false}
         isDisabled={isLast}
         onPress={() => onMove(1)}
@@ -92,7 +94,12 @@ export function StepEditor({ steps }: { steps: WindDownStep[] }) {
   return (
     <>
       {steps.length === 0 ? (
-        <EmptyState icon="format-list-checks" message={t('learn.windDown.empty')} action={addAction} />
+        <EmptyState
+          icon="format-list-checks"
+          title={t('learn.windDown.emptyTitle')}
+          message={t('learn.windDown.empty')}
+          action={addAction}
+        />
       ) : (
         <>
           <Text color="textSecondary">{t('learn.windDown.editHint', { max: MAX_STEP_COUNT })}</Text>

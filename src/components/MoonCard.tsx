@@ -1,14 +1,14 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Moon } from '../../components/illustrations/Moon';
-import { NightSky } from '../../components/illustrations/NightSky';
-import { Waves } from '../../components/illustrations/Waves';
-import { Column, Row } from '../../components/Layout';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { radii, spacing } from '../../theme/tokens';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
+import { radii, spacing } from '../theme/tokens';
+import { Moon } from './illustrations/Moon';
+import { NightSky } from './illustrations/NightSky';
+import { Waves } from './illustrations/Waves';
+import { Column, Row } from './Layout';
 
-/** A night-sky card for `onSky` text. The moon gives way to the text on a narrow screen. */
+/** A night-sky card for `onSky` text. The compact layout omits the moon. */
 export function MoonCard({ hasMoon = true, children }: PropsWithChildren<{ hasMoon?: boolean }>) {
   const isCompact = useIsCompactLayout();
   return (

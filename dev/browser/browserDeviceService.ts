@@ -15,6 +15,9 @@ export const browserDeviceService: DeviceService = {
     return () => document.removeEventListener('visibilitychange', reportVisibility);
   },
   playHaptic: () => {},
+  moveScreenReaderFocus: () => {},
+  announceWithPriority: () => {},
+  setColorScheme: () => {},
   shareText: (text) => navigator.clipboard.writeText(text),
   openSystemSettings: async () => console.info('A phone opens the system settings here.'),
   readTextAsset: async (assetId) => (await fetch(Asset.fromModule(assetId).uri)).text(),

@@ -17,8 +17,12 @@ import { browserNetworkService } from './browserNetworkService';
 import { createBrowserNotificationService } from './browserNotificationService';
 import { readPreviewSettings } from './previewSettings';
 
+/** A phone's text input has no focus ring and no minimum width. */
+const INPUT_STYLE = '<style>input, textarea { outline: none; min-width: 0 }</style>';
+
 /** Replaces the services and inputs that need a phone. */
 export function createBrowserProps(): { services: Services; inputs: NativeInputs } {
+  document.head.insertAdjacentHTML('beforeend', INPUT_STYLE);
   const client = createFirebaseClient(EMULATOR_FIREBASE_OPTIONS, browserLocalPersistence);
   connectEmulators(client, location.hostname);
   const { events, ...firebaseServices } = createFirebaseServices(client);

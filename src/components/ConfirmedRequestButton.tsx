@@ -2,6 +2,7 @@ import { useRequest } from '../hooks/useRequest';
 import { Button, type ButtonVariant } from './Button';
 import { ErrorMessage } from './ErrorMessage';
 import type { IconName } from './Icon';
+import type { DialogOptions } from './overlays/Dialog';
 import { useConfirmation } from './overlays/DialogProvider';
 import { useToast } from './overlays/ToastProvider';
 
@@ -9,7 +10,7 @@ export interface ConfirmedRequestButtonProps {
   label: string;
   variant: ButtonVariant;
   icon?: IconName;
-  dialog: Parameters<ReturnType<typeof useConfirmation>>[0];
+  dialog: DialogOptions;
   sendRequest: (requestId: string) => Promise<unknown>;
   successMessage: string;
   onSuccess?: () => void;

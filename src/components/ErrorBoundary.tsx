@@ -1,23 +1,28 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme/theme';
 import { EmptyState } from './EmptyState';
-import { Column } from './Layout';
 
 function CrashNotice({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <Column isFlexible style={{ backgroundColor: colors.background }}>
+    <ScrollView
+      style={{ backgroundColor: colors.background }}
+      contentContainerStyle={{ flexGrow: 1, paddingTop: top, paddingBottom: bottom }}
+    >
       <EmptyState
         icon="alert-outline"
         title={t('common.crash.title')}
         message={t('common.crash.message')}
         action={{ label: t('common.retry'), onPress: onRetry }}
       />
-    </Column>
+    </ScrollView>
   );
 }
 

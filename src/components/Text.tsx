@@ -1,4 +1,5 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import type { Ref } from 'react';
+import { Text as NativeText, StyleSheet, type TextInstance, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
@@ -13,6 +14,7 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
   /** Gives all digits one width, for times in a column. */
   isTabular?: boolean;
+  ref?: Ref<TextInstance>;
 }
 
 export function Text({ variant = 'body', color = 'text', align, isTabular, style, ...props }: TextProps) {

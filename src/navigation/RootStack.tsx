@@ -2,7 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAppSelector } from '../hooks/useStore';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
-import { AddBabyScreen, BabySetupScreen } from '../screens/babySetup/BabySetupScreen';
+import { AddBabyScreen } from '../screens/babySetup/AddBabyScreen';
+import { BabySetupScreen } from '../screens/babySetup/BabySetupScreen';
 import { AgeGuideScreen } from '../screens/growth/AgeGuideScreen';
 import { ArticleScreen } from '../screens/learn/ArticleScreen';
 import { WakeWindowCalculatorScreen } from '../screens/learn/WakeWindowCalculatorScreen';

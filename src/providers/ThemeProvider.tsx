@@ -1,6 +1,7 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { useServices } from '../hooks/useServices';
 import { useAppSelector } from '../hooks/useStore';
 import { selectActiveBaby } from '../store/babies/babySelectors';
 import { selectPreferences } from '../store/preferences/preferencesSlice';
@@ -8,15 +9,21 @@ import { selectIsNight } from '../store/schedule/scheduleSelectors';
 import type { RootState } from '../store/types';
 import { darkTheme, lightTheme, ThemeContext } from '../theme/theme';
 
-function selectIsDark(state: RootState, isSystemDark: boolean): boolean {
+function selectColorScheme(state: RootState) {
   const { theme } = selectPreferences(state);
-  if (theme !== 'automatic') return theme === 'dark';
+  if (theme !== 'automatic') return theme;
   const baby = selectActiveBaby(state);
-  return isSystemDark || (baby !== undefined && selectIsNight(state, baby));
+  return baby && selectIsNight(state, baby) ? 'dark' : 'auto';
 }
 
 export function ThemeProvider({ children }: PropsWithChildren) {
-  const isSystemDark = useColorScheme() === 'dark';
-  const isDark = useAppSelector((state) => selectIsDark(state, isSystemDark));
+  const { device } = useServices();
+  const systemScheme = useColorScheme();
+  const scheme = useAppSelector(selectColorScheme);
+  const isDark = (scheme === 'auto' ? systemScheme : scheme) === 'dark';
+
+  // Android's date and time dialogs would otherwise be white at night.
+  useEffect(() => device.setColorScheme(scheme), [device, scheme]);
+
   return <ThemeContext value={isDark ? darkTheme : lightTheme}>{children}</ThemeContext>;
 }

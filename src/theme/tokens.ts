@@ -6,6 +6,14 @@ export const radii = { tile: 12, field: 14, button: 16, card: 20, hero: 28, pill
 
 export const sizes = { touchTarget: 48, field: 52, actionBar: 64, tabBar: 58, maxContentWidth: 560 } as const;
 
+/** The centered column between a screen's margins. */
+export const contentColumn = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: sizes.maxContentWidth,
+  paddingHorizontal: spacing.lg,
+} as const;
+
 export const MOTION_DURATION_MS = 200;
 
 export const fontFamilies = {
@@ -36,5 +44,5 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** The font scale limit for text inside a shape of fixed size, such as the day arc or the tab bar. */
+/** The font scale limit for text inside a shape of fixed size, such as the day arc or the sleep button. */
 export const FIXED_LAYOUT_FONT_SCALE = 1.2;

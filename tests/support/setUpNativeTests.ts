@@ -1,8 +1,13 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { restrictToHermesApis } from './hermesApis';
+
+restrictToHermesApis();
 setUpTests();
 configure({ asyncUtilTimeout: 5000 });
+// A real timer could fire between two steps, outside `act`. Fake ones advance only while a `findBy` query waits.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 
 jest.mock(
   'react-native-safe-area-context',

@@ -15,9 +15,9 @@ export interface FieldProps {
   error?: string;
 }
 
-interface FieldFrameProps extends Omit<FieldProps, 'label'> {
-  /** Shown above the box. */
-  label?: string;
+interface FieldFrameProps extends FieldProps {
+  /** Omits the label above the box, for children that show it themselves. */
+  isLabelHidden?: boolean;
   isActive?: boolean;
   picker?: ReactNode;
 }
@@ -28,19 +28,20 @@ export function FieldFrame({
   icon,
   hint,
   error,
+  isLabelHidden,
   isActive,
   picker,
   children,
 }: PropsWithChildren<FieldFrameProps>) {
   const { colors } = useTheme();
-  const restingBorder = isActive ? colors.primary : colors.muted;
+  const validBorderColor = isActive ? colors.primary : colors.muted;
   const appearance = {
-    borderColor: error ? colors.error : restingBorder,
+    borderColor: error ? colors.error : validBorderColor,
     backgroundColor: error || isActive ? colors.surface : colors.muted,
   };
   return (
     <Column gap="xs">
-      {label !== undefined && (
+      {!isLabelHidden && (
         <Text aria-hidden variant="captionStrong" color="textSecondary" style={styles.caption}>
           {label}
         </Text>

@@ -1,17 +1,16 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { sizes, spacing } from '../../theme/tokens';
-import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { FieldFrame, type FieldProps } from './FieldFrame';
-import { useNativeInputs, type DateTimePickerProps } from './nativeInputs';
+import type { FieldProps } from './FieldFrame';
+import type { PickerMode, PickerOptions } from './nativeInputs';
+import { PickerFrame } from './PickerFrame';
 
-interface PickerFieldProps
-  extends FieldProps, Pick<DateTimePickerProps, 'mode' | 'min' | 'max' | 'onChange'> {
+interface PickerFieldProps extends FieldProps, Omit<PickerOptions, 'value'> {
+  mode: PickerMode;
   value: string | null;
   /** Where the picker starts while `value` is empty. */
   initialValue: string;
@@ -19,74 +18,31 @@ interface PickerFieldProps
 }
 
 /** A field for one calendar date or one clock time. */
-export function PickerField({
-  label,
-  icon,
-  hint,
-  error,
-  value,
-  initialValue,
-  onClear,
-  ...picker
-}: PickerFieldProps) {
+export function PickerField({ mode, value, initialValue, min, max, onChange, ...frame }: PickerFieldProps) {
   const { t } = useTranslation();
   const { formatDate, formatClockTime } = useFormatters();
-  const { DateTimePicker } = useNativeInputs();
-  const [isOpen, setIsOpen] = useState(false);
   const formatValue = (text: string) =>
-    picker.mode === 'date' ? formatDate(text, 'withYear') : formatClockTime(text);
+    mode === 'date' ? formatDate(text, 'withYear') : formatClockTime(text);
   const valueText = value ? formatValue(value) : t('common.choose');
 
-  function togglePicker() {
-    Keyboard.dismiss();
-    // The inline picker of iOS reports only changes, so the value that it starts on counts as picked.
-    if (!value && Platform.OS === 'ios') picker.onChange(initialValue);
-    setIsOpen(!isOpen);
-  }
-
-  function clearValue() {
-    setIsOpen(false);
-    onClear?.();
-  }
-
   return (
-    <FieldFrame
-      label={label}
-      icon={icon}
-      hint={hint}
-      error={error}
-      isActive={isOpen}
-      picker={
-        isOpen && (
-          <DateTimePicker
-            {...picker}
-            label={label}
-            value={value || initialValue}
-            onClose={() => setIsOpen(false)}
-          />
-        )
-      }
-    >
-      <Touchable
-        aria-label={`${label}, ${valueText}`}
-        aria-expanded={isOpen}
-        onPress={togglePicker}
-        style={styles.value}
-      >
-        <Text variant={value ? 'bodyStrong' : 'body'} color={value ? 'text' : 'textSecondary'}>
-          {valueText}
-        </Text>
-      </Touchable>
-      {onClear && Boolean(value) && (
-        <IconButton
-          icon="close"
-          label={t('common.clear', { label })}
-          color="textSecondary"
-          hasBackground={false}
-          onPress={clearValue}
-        />
+    <PickerFrame
+      {...frame}
+      hasValue={Boolean(value)}
+      getPickerOptions={() => ({ value: value || initialValue, min, max, onChange })}
+      renderValue={({ openMode, togglePicker }) => (
+        <Touchable
+          aria-label={`${frame.label}, ${valueText}`}
+          aria-expanded={openMode === mode}
+          onPress={() => togglePicker(mode)}
+          style={styles.value}
+        >
+          <Text variant={value ? 'bodyStrong' : 'body'} color={value ? 'text' : 'textSecondary'}>
+            {valueText}
+          </Text>
+        </Touchable>
       )}
-    </FieldFrame>
+    />
   );
 }
 

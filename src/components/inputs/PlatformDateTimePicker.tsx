@@ -2,23 +2,40 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import type { CalendarDate } from '../../domain/time/calendar';
+import { DAY_MINUTES } from '../../domain/time/duration';
+import { getCalendarDate, getInstant } from '../../domain/time/zonedTime';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectLanguageTag, selectUses24HourClock } from '../../store/preferences/preferenceSelectors';
+import { selectDeviceLocale } from '../../store/runtime/runtimeSlice';
 import { useTheme } from '../../theme/theme';
 import type { DateTimePickerProps } from './nativeInputs';
 
-/** The picker runs in UTC, so that the phone's zone and clock changes cannot shift a picked value. */
-function getPickerOptions({ mode, value, min, max, onChange }: DateTimePickerProps) {
+const NOON_MINUTE = 12 * 60;
+
+/**
+ * Times are picked in UTC, so that a clock change cannot shift them. Dates are picked in the phone's zone,
+ * because Android's calendar applies `minimumDate` and `maximumDate` in that zone whatever `timeZoneName` is.
+ */
+function useLibraryProps({ mode, value, min, max, onChange }: DateTimePickerProps) {
+  const { timeZone } = useAppSelector(selectDeviceLocale);
+  if (mode === 'time') {
+    return {
+      mode,
+      timeZoneName: 'UTC',
+      value: new Date(`2000-01-01T${value}:00Z`),
+      onValueChange: (_event: unknown, picked: Date) => onChange(picked.toISOString().slice(11, 16)),
+    };
+  }
+  const toDate = (date: CalendarDate, minuteOfDay: number) =>
+    new Date(getInstant(date, minuteOfDay, timeZone));
   return {
     mode,
-    timeZoneName: 'UTC',
-    value: new Date(mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`),
-    minimumDate: min === undefined ? undefined : new Date(`${min}T00:00:00Z`),
-    maximumDate: max === undefined ? undefined : new Date(`${max}T23:59:00Z`),
-    onValueChange(_event: unknown, picked: Date) {
-      const isoTime = picked.toISOString();
-      onChange(mode === 'date' ? isoTime.slice(0, 10) : isoTime.slice(11, 16));
-    },
+    timeZoneName: timeZone,
+    value: toDate(value, NOON_MINUTE),
+    minimumDate: min === undefined ? undefined : toDate(min, 0),
+    maximumDate: max === undefined ? undefined : toDate(max, DAY_MINUTES - 1),
+    onValueChange: (_event: unknown, picked: Date) => onChange(getCalendarDate(picked.getTime(), timeZone)),
   };
 }
 
@@ -26,16 +43,19 @@ function getPickerOptions({ mode, value, min, max, onChange }: DateTimePickerPro
 function AndroidPickerDialog(props: DateTimePickerProps) {
   const { mode, onClose } = props;
   const is24Hour = useAppSelector(selectUses24HourClock);
-  const options = getPickerOptions(props);
+  const libraryProps = useLibraryProps(props);
+  // The dialog can stay open for hours in the background, so its answer goes to the latest `onChange`.
+  const handleAnswer = useEffectEvent((event: unknown, picked: Date) => {
+    onClose();
+    libraryProps.onValueChange(event, picked);
+  });
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
-      ...options,
+      ...libraryProps,
       is24Hour,
+      onValueChange: handleAnswer,
       onDismiss: onClose,
-      onValueChange(event, picked) {
-        onClose();
-        options.onValueChange(event, picked);
-      },
+      onError: onClose,
     }),
   );
 
@@ -48,12 +68,13 @@ function AndroidPickerDialog(props: DateTimePickerProps) {
 
 function IosInlinePicker(props: DateTimePickerProps) {
   const { scheme } = useTheme();
+  const libraryProps = useLibraryProps(props);
   const languageTag = useAppSelector(selectLanguageTag);
   // iOS derives the hour cycle from the locale and has no separate option for it.
   const timeLocale = useAppSelector(selectUses24HourClock) ? 'en-GB' : 'en-US';
   return (
     <DateTimePicker
-      {...getPickerOptions(props)}
+      {...libraryProps}
       aria-label={props.label}
       display="spinner"
       locale={props.mode === 'time' ? timeLocale : languageTag}

@@ -6,6 +6,7 @@ import { fontFamilies, sizes, spacing } from '../../theme/tokens';
 import { IsInSheetContext } from '../overlays/Sheet';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useNativeInputs, type FocusTarget } from './nativeInputs';
+import { useInputColors } from './useInputColors';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   /** Uses `label` as the placeholder, for a field whose purpose is obvious. */
@@ -24,14 +25,16 @@ export function TextField({
   onBlur,
   ...props
 }: TextFieldProps) {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const inputColors = useInputColors();
   const { SheetTextInput } = useNativeInputs();
   const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
 
   return (
     <FieldFrame
-      label={isLabelHidden ? undefined : label}
+      label={label}
+      isLabelHidden={isLabelHidden}
       icon={icon}
       hint={hint}
       error={error}
@@ -40,9 +43,7 @@ export function TextField({
       <Input
         aria-label={label}
         placeholder={isLabelHidden ? label : undefined}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.primary}
-        keyboardAppearance={scheme}
+        {...inputColors}
         maxFontSizeMultiplier={2}
         style={[styles.input, { color: colors.text }]}
         onFocus={() => setIsFocused(true)}
@@ -60,13 +61,10 @@ export function TextField({
 const styles = StyleSheet.create({
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md + spacing.xxs,
     fontFamily: fontFamilies.regular,
     fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

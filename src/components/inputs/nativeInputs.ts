@@ -3,14 +3,19 @@ import type { TextInputProps } from 'react-native';
 
 import { createRequiredContext } from '../../hooks/createRequiredContext';
 
+export type PickerMode = 'date' | 'time';
+
 /** Values are `YYYY-MM-DD` in date mode and `HH:mm` in time mode, so no time zone is involved. */
-export interface DateTimePickerProps {
-  mode: 'date' | 'time';
-  label: string;
+export interface PickerOptions {
   value: string;
   min?: string;
   max?: string;
   onChange: (value: string) => void;
+}
+
+export interface DateTimePickerProps extends PickerOptions {
+  mode: PickerMode;
+  label: string;
   onClose: () => void;
 }
 

@@ -1,9 +1,15 @@
-import { BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { createContext, useCallback, useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { useServices } from '../../hooks/useServices';
 import { MOTION_DURATION_MS, spacing } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
@@ -11,6 +17,7 @@ import { Row } from '../Layout';
 import { Text } from '../Text';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 import { useSheetRegistry } from './SheetProvider';
+import { useOverlayTitle } from './useOverlayTitle';
 
 export const IsInSheetContext = createContext(false);
 
@@ -18,7 +25,7 @@ const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
 interface SheetProps {
   title: string;
-  /** Called for the close button, the backdrop, a swipe and Android's back button. It should unmount the sheet. */
+  /** Called for the close button, the backdrop, a swipe, back and escape. It should unmount the sheet. */
   onRequestClose: () => void;
   /** Pass false while `onRequestClose` may keep the sheet open, as for a form with unsaved changes. */
   canSwipeToClose?: boolean;
@@ -36,6 +43,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const registerSheet = useSheetRegistry();
   const modalRef = useRef<BottomSheetModal>(null);
+  const { titleRef, focusTitle } = useOverlayTitle(title);
+  const { scrollViewRef, scrollToFocusedInput } = useScrollToFocusedInput<BottomSheetScrollViewMethods>();
 
   // The library reports the end of its closing animation after this component has unmounted.
   const closeHandlerRef = useRef<(() => void) | null>(null);
@@ -58,11 +67,6 @@ export function Sheet({
     };
   }, [device, registerSheet, requestClose]);
 
-  // The sheet is not a native modal, so screen readers do not announce it themselves.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
-
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,
     [requestClose],
@@ -82,9 +86,14 @@ export function Sheet({
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={(snapIndex) => snapIndex === 0 && focusTitle()}
       onDismiss={requestClose}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={scrollToFocusedInput}
+      >
         <View
           role="dialog"
           aria-modal
@@ -93,7 +102,7 @@ export function Sheet({
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <Row gap="md" justify="space-between">
-            <Text role="heading" variant="heading">
+            <Text ref={titleRef} accessible role="heading" variant="heading">
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={requestClose} />

@@ -1,17 +1,18 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { LinearGradient } from 'expo-linear-gradient';
-import { use, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { applyOpacity } from '../../theme/colors';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { useTheme } from '../../theme/theme';
-import { sizes, spacing } from '../../theme/tokens';
+import { contentColumn, spacing } from '../../theme/tokens';
+import { ScreenFooter } from './ScreenFooter';
+import { useToastInset } from './useToastInset';
 
 interface ScreenProps {
   /** Stays above the scrolling content. */
   header?: ReactNode;
-  /** Scrolls with the content, edge to edge and behind the status bar. */
+  /** Scrolls with the content, edge to edge. The status bar above it keeps the color of the sky. */
   banner?: ReactNode;
   /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
@@ -31,12 +32,23 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const { scrollViewRef, scrollToFocusedInput } = useScrollToFocusedInput<ScrollViewInstance>();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastInset(footer ? footerHeight : 0, isAboveTabBar);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
-      <View style={{ paddingTop: banner ? 0 : insets.top }}>{header}</View>
+      <View style={{ paddingTop: insets.top, backgroundColor: banner ? colors.skyTop : undefined }}>
+        {header}
+      </View>
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+        <ScrollView
+          ref={scrollViewRef}
+          bounces={!banner}
+          keyboardShouldPersistTaps="handled"
+          onLayout={scrollToFocusedInput}
+          contentContainerStyle={styles.scrollContent}
+        >
           {banner}
           <View style={[styles.content, { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) }]}>
             {children}
@@ -46,36 +58,16 @@ export function Screen({
         <View style={styles.fill}>{children}</View>
       )}
       {footer && (
-        <View style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}>
-          <LinearGradient
-            colors={[applyOpacity(colors.background, 0), colors.background]}
-            style={styles.fade}
-          />
+        <ScreenFooter bottomInset={bottomInset} onHeightChange={setFooterHeight}>
           {footer}
-        </View>
+        </ScreenFooter>
       )}
     </KeyboardAvoidingView>
   );
 }
 
-const centeredColumn = {
-  alignSelf: 'center',
-  width: '100%',
-  maxWidth: sizes.maxContentWidth,
-  paddingHorizontal: spacing.lg,
-} as const;
-
 const styles = StyleSheet.create({
-  fade: {
-    position: 'absolute',
-    top: -spacing.xl,
-    left: 0,
-    right: 0,
-    height: spacing.xl,
-    pointerEvents: 'none',
-  },
   fill: { flex: 1 },
   scrollContent: { flexGrow: 1 },
-  content: { ...centeredColumn, flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
-  footer: { ...centeredColumn, gap: spacing.sm, paddingTop: spacing.sm },
+  content: { ...contentColumn, flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
 });

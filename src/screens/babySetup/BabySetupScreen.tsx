@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { SkyBanner } from '../../components/illustrations/SkyBanner';
-import { Column, Row } from '../../components/Layout';
+import { IntroText } from '../../components/IntroText';
+import { Row } from '../../components/Layout';
 import { Screen } from '../../components/screen/Screen';
-import { StackHeader } from '../../components/screen/ScreenHeader';
-import { Text } from '../../components/Text';
-import { openTab, type ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { useSignOut } from '../account/useSignOut';
 import { NewBabyForm } from './NewBabyForm';
 
@@ -15,14 +14,7 @@ export function BabySetupScreen({ navigation }: ScreenProps<'BabySetup'>) {
   const signOut = useSignOut();
   return (
     <Screen banner={<SkyBanner height={130} />}>
-      <Column gap="xs">
-        <Text role="heading" variant="title" align="center">
-          {t('babySetup.title')}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {t('babySetup.subtitle')}
-        </Text>
-      </Column>
+      <IntroText title={t('babySetup.title')} titleVariant="title" message={t('babySetup.subtitle')} />
       <NewBabyForm />
       <Button
         label={t('babySetup.joinWithCode')}
@@ -38,15 +30,6 @@ export function BabySetupScreen({ navigation }: ScreenProps<'BabySetup'>) {
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </Row>
-    </Screen>
-  );
-}
-
-export function AddBabyScreen() {
-  const { t } = useTranslation();
-  return (
-    <Screen header={<StackHeader title={t('babySetup.addBaby')} />}>
-      <NewBabyForm onCreated={() => openTab('Today')} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +15,7 @@ import { getCalendarDate } from '../../domain/time/zonedTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRequest } from '../../hooks/useRequest';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { createBaby } from '../../store/babies/babyThunks';
 import { selectDeviceLocale, selectNow } from '../../store/runtime/runtimeSlice';
 import { BabyProfileFields } from './BabyProfileFields';
@@ -26,8 +27,9 @@ export function NewBabyForm({ onCreated }: { onCreated?: () => void }) {
   const now = useAppSelector(selectNow);
   const { timeZone } = useAppSelector(selectDeviceLocale);
   const { runRequest, isPending, errorMessage } = useRequest();
+  const [isCreated, setIsCreated] = useState(false);
   const [isSuggestionAccepted, setIsSuggestionAccepted] = useState(true);
-  const { control, handleSubmit } = useForm<BabyInput>({
+  const { control, handleSubmit, formState } = useForm<BabyInput>({
     resolver: standardSchemaResolver(createBabyInputSchema(now)),
     defaultValues: { name: '', birthDate: '', dueDate: null, timeZone, ...DEFAULT_DAY_SETTINGS },
   });
@@ -38,8 +40,14 @@ export function NewBabyForm({ onCreated }: { onCreated?: () => void }) {
 
   const submitForm = handleSubmit(async (values) => {
     const input = isSuggestionAccepted ? { ...values, ...suggestedBedWindow } : values;
-    if (await runRequest((requestId) => dispatch(createBaby(input, requestId)))) onCreated?.();
+    if (await runRequest((requestId) => dispatch(createBaby(input, requestId)))) setIsCreated(true);
   });
+
+  useUnsavedChangesGuard(formState.isDirty && !isCreated);
+  // `onCreated` may close the screen, so it runs after the render that turns the guard off.
+  useEffect(() => {
+    if (isCreated) onCreated?.();
+  }, [isCreated, onCreated]);
 
   return (
     <>

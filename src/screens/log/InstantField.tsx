@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
-import { FieldFrame, type FieldProps } from '../../components/inputs/FieldFrame';
-import { useNativeInputs, type DateTimePickerProps } from '../../components/inputs/nativeInputs';
+import type { FieldProps } from '../../components/inputs/FieldFrame';
+import type { PickerMode } from '../../components/inputs/nativeInputs';
+import { PickerFrame, type PickerControls } from '../../components/inputs/PickerFrame';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -17,8 +17,6 @@ import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectNow } from '../../store/runtime/runtimeSlice';
 import { sizes, spacing } from '../../theme/tokens';
-
-type Mode = DateTimePickerProps['mode'];
 
 interface InstantFieldProps extends FieldProps {
   value: number | null;
@@ -34,24 +32,20 @@ interface InstantFieldProps extends FieldProps {
 
 /** A date and time in the baby's zone. The date follows the picked time until the user picks a date. */
 export function InstantField({
-  label,
   value,
   placeholder,
   canHideLabel,
   resolveTime,
   onChange,
-  onClear,
   ...frame
 }: InstantFieldProps) {
   const { t } = useTranslation();
   const { formatTime, formatRelativeDate } = useFormatters();
-  const { DateTimePicker } = useNativeInputs();
   const { timeZone } = useBaby();
   const isCompact = useIsCompactLayout();
   const now = useAppSelector(selectNow);
   const [initialValue] = useState(value);
   const [isDatePicked, setIsDatePicked] = useState(false);
-  const [openMode, setOpenMode] = useState<Mode | null>(null);
 
   const today = getCalendarDate(now, timeZone);
   const date = getCalendarDate(value ?? now, timeZone);
@@ -68,76 +62,52 @@ export function InstantField({
     else onChange(resolveTime?.(minute) ?? resolvePickedTime(minute, initialValue ?? now, now, timeZone));
   }
 
-  function togglePicker(mode: Mode) {
-    Keyboard.dismiss();
-    // The inline picker of iOS reports only changes, so the time that it starts on counts as picked.
-    if (value === null && Platform.OS === 'ios') onChange(now);
-    setOpenMode(openMode === mode ? null : mode);
-  }
-
-  function clearValue() {
-    setOpenMode(null);
-    onClear?.();
-  }
-
-  const renderPart = (mode: Mode, text: string | undefined) => (
-    <Touchable
-      aria-label={t(`log.${mode}Of`, { label, value: text })}
-      aria-expanded={openMode === mode}
-      onPress={() => togglePicker(mode)}
-      style={styles.part}
-    >
-      <Text
-        variant={mode === 'time' ? 'bodyStrong' : 'body'}
-        color={openMode === mode || value === null ? 'primary' : 'text'}
+  function renderPart(
+    mode: PickerMode,
+    text: string | undefined,
+    { openMode, togglePicker }: PickerControls,
+  ) {
+    return (
+      <Touchable
+        aria-label={t(`log.${mode}Of`, { label: frame.label, value: text })}
+        aria-expanded={openMode === mode}
+        onPress={() => togglePicker(mode)}
+        style={styles.part}
       >
-        {text}
-      </Text>
-    </Touchable>
-  );
-  const pickerProps =
-    openMode === 'date'
-      ? { value: date, max: today, onChange: pickDate }
-      : { value: toClockTime(minuteOfDay), onChange: pickTime };
+        <Text
+          variant={mode === 'time' ? 'bodyStrong' : 'body'}
+          color={openMode === mode || value === null ? 'primary' : 'text'}
+        >
+          {text}
+        </Text>
+      </Touchable>
+    );
+  }
 
   return (
-    <FieldFrame
+    <PickerFrame
       {...frame}
-      label={isCompact && !canHideLabel ? label : undefined}
-      isActive={openMode !== null}
-      picker={
-        openMode && (
-          <DateTimePicker
-            key={openMode}
-            {...pickerProps}
-            mode={openMode}
-            label={label}
-            onClose={() => setOpenMode(null)}
-          />
-        )
+      isLabelHidden={!isCompact || canHideLabel}
+      hasValue={value !== null}
+      getPickerOptions={(mode) =>
+        mode === 'date'
+          ? { value: date, max: today, onChange: pickDate }
+          : { value: toClockTime(minuteOfDay), onChange: pickTime }
       }
-    >
-      <Row isFlexible canWrap justify="space-between">
-        {!isCompact && (
-          <Text aria-hidden color="textSecondary" style={styles.label}>
-            {label}
-          </Text>
-        )}
-        <Row canWrap style={styles.parts}>
-          {value !== null && renderPart('date', formatRelativeDate(date, today, 'shortDayMonth'))}
-          {renderPart('time', value === null ? placeholder : formatTime(value))}
+      renderValue={(controls) => (
+        <Row isFlexible canWrap justify="space-between">
+          {!isCompact && (
+            <Text aria-hidden color="textSecondary" style={styles.label}>
+              {frame.label}
+            </Text>
+          )}
+          <Row canWrap style={styles.parts}>
+            {value !== null && renderPart('date', formatRelativeDate(date, today, 'shortDayMonth'), controls)}
+            {renderPart('time', value === null ? placeholder : formatTime(value), controls)}
+          </Row>
         </Row>
-      </Row>
-      {onClear && value !== null && (
-        <IconButton
-          icon="close"
-          label={t('common.clear', { label })}
-          color="textSecondary"
-          hasBackground={false}
-          onPress={clearValue}
-        />
       )}
-    </FieldFrame>
+    />
   );
 }
 

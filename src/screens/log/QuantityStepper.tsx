@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { IconButton } from '../../components/IconButton';
 import { useNativeInputs } from '../../components/inputs/nativeInputs';
+import { useInputColors } from '../../components/inputs/useInputColors';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import {
@@ -41,7 +42,8 @@ export function QuantityStepper({
 }: QuantityStepperProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const inputColors = useInputColors();
   const { SheetTextInput } = useNativeInputs();
   const quantity = parseQuantity(text);
   const setQuantity = (next: number | null) => onChangeText(next === null ? '' : formatNumber(next, 2));
@@ -72,10 +74,8 @@ export function QuantityStepper({
               aria-label={label}
               value={text}
               placeholder={PLACEHOLDER}
-              placeholderTextColor={colors.textSecondary}
-              selectionColor={colors.primary}
+              {...inputColors}
               inputMode={Number.isInteger(scale.step) ? 'numeric' : 'decimal'}
-              keyboardAppearance={scheme}
               returnKeyType="done"
               selectTextOnFocus
               allowFontScaling={false}
@@ -117,8 +117,6 @@ const styles = StyleSheet.create({
     height: '100%',
     padding: 0,
     textAlign: 'center',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   unit: { flexShrink: 0, paddingBottom: spacing.sm },
 });

@@ -2,7 +2,7 @@ import { createRequiredContext } from '../../hooks/createRequiredContext';
 import type { LogRequest } from './logRequest';
 
 /** What a form can do with the Log event sheet that contains it. */
-export interface SheetControls {
+interface SheetControls {
   setIsDirty(isDirty: boolean): void;
   /** Replaces the form, after a confirmation if it has unsaved changes. */
   switchForm(request: LogRequest): void;

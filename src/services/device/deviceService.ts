@@ -1,3 +1,5 @@
+import type { HostInstance } from 'react-native';
+
 import type { Unsubscribe } from '../subscription';
 
 export interface DeviceLocale {
@@ -12,6 +14,11 @@ export interface DeviceService {
   getLocale(): DeviceLocale;
   createId(): string;
   playHaptic(): void;
+  moveScreenReaderFocus(element: HostInstance): void;
+  /** Has a screen reader speak all of `message`, even if its focus moves meanwhile. */
+  announceWithPriority(message: string): void;
+  /** Sets the appearance of system dialogs and the value of `useColorScheme`. */
+  setColorScheme(scheme: 'light' | 'dark' | 'auto'): void;
   /** Opens the system share sheet. */
   shareText(text: string): Promise<void>;
   openUrl(url: string): Promise<void>;

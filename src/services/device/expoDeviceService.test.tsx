@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
 
 import { expoDeviceService } from './expoDeviceService';
 
@@ -20,4 +20,20 @@ it.each([
   ['the first opening after a background launch', ['background', 'active'], [true]],
 ])('reports %s', (_description, states, expectedValues) => {
   expect(getReportedValues(states)).toEqual(expectedValues);
+});
+
+it('consumes a press of the back button, so that the navigator keeps its screen', () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  expoDeviceService.subscribeToBackButton(() => {});
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+
+  expect(handleBackPress()).toBe(true);
+});
+
+it('moves the screen reader’s focus with a focus event', () => {
+  const element = {};
+
+  expoDeviceService.moveScreenReaderFocus(element);
+
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(element, 'focus');
 });

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getCalendars, getLocales } from 'expo-localization';
-import { AppState, BackHandler, Linking, Share } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState, BackHandler, Linking, Share } from 'react-native';
 
 import type { DeviceService } from './deviceService';
 
@@ -20,6 +20,10 @@ export const expoDeviceService: DeviceService = {
   },
   createId: randomUUID,
   playHaptic: () => void impactAsync(ImpactFeedbackStyle.Medium),
+  moveScreenReaderFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
+  announceWithPriority: (message) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { priority: 'high' }),
+  setColorScheme: (scheme) => Appearance.setColorScheme(scheme),
   async shareText(text) {
     await Share.share({ message: text });
   },

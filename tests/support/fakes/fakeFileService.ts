@@ -1,8 +1,7 @@
 import type { ImportFile } from '../../../src/domain/transfer/importFile';
 import type { CsvFile } from '../../../src/services/files/fileService';
-import type { FakeContext } from './fakeServices';
 
-export function createFakeFileService(_context: FakeContext) {
+export function createFakeFileService() {
   const files = {
     /** What the user chooses in the next file picker. */
     pickedFiles: [] as ImportFile[],

@@ -4,7 +4,6 @@ import type {
   NotificationService,
   ScheduledNotification,
 } from '../../../src/services/notifications/notificationService';
-import type { FakeContext } from './fakeServices';
 
 interface SystemState extends NotificationPermissions {
   /** What the user chooses in the permission prompt. */
@@ -13,7 +12,7 @@ interface SystemState extends NotificationPermissions {
   scheduled: readonly ScheduledNotification[];
 }
 
-export function createFakeNotificationService(_context: FakeContext) {
+export function createFakeNotificationService() {
   const system: SystemState = {
     status: 'granted',
     canScheduleExactAlarms: true,

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import type { HostInstance } from 'react-native';
+
 import type { DeviceLocale } from '../../../src/services/device/deviceService';
 
 export function createEmitter<T>(initialValue: T) {
@@ -19,7 +21,7 @@ export function createEmitter<T>(initialValue: T) {
   };
 }
 
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const rows = new Map<string, string>();
   return {
     rows,
@@ -48,9 +50,15 @@ export function createFakePhone(initialNow: number, localeFields: Partial<Device
     settingsOpenCount: 0,
     sharedTexts: [] as string[],
     openedUrls: [] as string[],
+    announcements: [] as string[],
+    focusedElements: [] as HostInstance[],
+    colorScheme: 'auto',
     getLocale: (): DeviceLocale => device.locale,
     createId: (): string => randomUUID(),
     playHaptic: (): void => void device.hapticCount++,
+    moveScreenReaderFocus: (element: HostInstance): void => void device.focusedElements.push(element),
+    announceWithPriority: (message: string): void => void device.announcements.push(message),
+    setColorScheme: (scheme: string): void => void (device.colorScheme = scheme),
     shareText: async (text: string): Promise<void> => void device.sharedTexts.push(text),
     openUrl: async (url: string): Promise<void> => void device.openedUrls.push(url),
     openSystemSettings: async (): Promise<void> => void device.settingsOpenCount++,

@@ -2,13 +2,13 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-export interface MockRequest {
+interface MockRequest {
   method: string;
   path: string;
   bearerToken: string;
 }
 
-export interface MockReply {
+interface MockReply {
   status: number;
   body?: unknown;
 }

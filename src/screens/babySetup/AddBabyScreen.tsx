@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/screen/Screen';
+import { StackHeader } from '../../components/screen/ScreenHeader';
+import { openTab } from '../../navigation/routes';
+import { NewBabyForm } from './NewBabyForm';
+
+const openToday = () => openTab('Today');
+
+export function AddBabyScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<StackHeader title={t('babySetup.addBaby')} />}>
+      <NewBabyForm onCreated={openToday} />
+    </Screen>
+  );
+}

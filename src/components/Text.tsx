@@ -1,5 +1,10 @@
 import type { Ref } from 'react';
-import { Text as NativeText, StyleSheet, type TextInstance, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextInstance,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';

@@ -6,6 +6,7 @@ import { applyEventChanges } from '../store/events/eventThunks';
 import { selectSchedule } from '../store/schedule/scheduleSelectors';
 import { useBaby } from './useBaby';
 import { useFormatters } from './useFormatters';
+import { useHasSeveralBabies } from './useHasSeveralBabies';
 import { useServices } from './useServices';
 import { useAppStore } from './useStore';
 
@@ -17,6 +18,7 @@ export function useLogFeedback() {
   const showToast = useToast();
   const store = useAppStore();
   const baby = useBaby();
+  const hasSeveralBabies = useHasSeveralBabies();
 
   function describeNextSleep(): string | undefined {
     const schedule = selectSchedule(store.getState(), baby);
@@ -36,7 +38,12 @@ export function useLogFeedback() {
   function confirmChange(message: string, undoChanges: EventChange[], detail?: string) {
     device.playHaptic();
     const undoChange = () => store.dispatch(applyEventChanges(baby.id, undoChanges));
-    showToast({ message, detail, action: { label: t('common.undo'), onPress: undoChange } });
+    // The toast and its undo outlast a switch to another baby.
+    showToast({
+      message: hasSeveralBabies ? `${message} · ${baby.name}` : message,
+      detail,
+      action: { label: t('common.undo'), onPress: undoChange },
+    });
   }
 
   return {

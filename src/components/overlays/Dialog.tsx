@@ -52,7 +52,12 @@ export function Dialog({ title, message, confirmLabel, cancelLabel, isDestructiv
               onPress={() => onAnswer(true)}
             />
             {cancelLabel !== null && (
-              <Button label={cancelLabel ?? t('common.cancel')} variant="text" onPress={cancelDialog} />
+              <Button
+                label={cancelLabel ?? t('common.cancel')}
+                variant="text"
+                style={styles.cancel}
+                onPress={cancelDialog}
+              />
             )}
           </Column>
         </Card>
@@ -69,12 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: 64,
   },
-  dialog: {
-    width: '100%',
-    maxWidth: 380,
-    padding: spacing.xl,
-    paddingBottom: spacing.lg,
-    borderRadius: radii.hero,
-  },
+  dialog: { width: '100%', maxWidth: 380, padding: spacing.xl, borderRadius: radii.hero },
+  cancel: { marginBottom: -spacing.sm },
   actions: { marginTop: spacing.sm },
 });

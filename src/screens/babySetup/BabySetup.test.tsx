@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createBaby } from '../../../tests/support/fixtures';
 import { pickValue, pressButton, renderApp, typeText } from '../../../tests/support/renderApp';
 
 describe('Baby setup', () => {
@@ -41,8 +42,8 @@ describe('Baby setup', () => {
 
 describe('Add a baby', () => {
   beforeEach(async () => {
-    await renderApp();
-    await pressButton(/Mila.*20 weeks/);
+    await renderApp({ babies: [createBaby({ dueDate: '2026-09-19' })] });
+    await pressButton(/Mila.*16 weeks/);
     await pressButton('Add a baby');
     await typeText('Baby’s name', 'Leo');
   });
@@ -51,6 +52,14 @@ describe('Add a baby', () => {
     await pressButton('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeVisible();
+  });
+
+  it('gives a twin the same adjusted age', async () => {
+    await pressButton(/^Twin of Mila/);
+
+    await pressButton('See the schedule');
+
+    expect(await screen.findByRole('button', { name: /Leo.*16 weeks/ })).toBeVisible();
   });
 
   it('opens Today for the new baby', async () => {

@@ -8,7 +8,7 @@ import { ErrorMessage } from '../../components/ErrorMessage';
 import { PickerField } from '../../components/inputs/PickerField';
 import { ListGroup } from '../../components/ListGroup';
 import { SwitchRow } from '../../components/SwitchRow';
-import { DEFAULT_DAY_SETTINGS } from '../../domain/baby/baby';
+import { DEFAULT_DAY_SETTINGS, type Baby } from '../../domain/baby/baby';
 import { createBabyInputSchema, type BabyInput } from '../../domain/baby/babySchema';
 import { suggestBedWindow, type BedWindow } from '../../domain/baby/bedWindow';
 import { getCalendarDate } from '../../domain/time/zonedTime';
@@ -19,6 +19,9 @@ import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { createBaby } from '../../store/babies/babyThunks';
 import { selectDeviceLocale, selectNow } from '../../store/runtime/runtimeSlice';
 import { BabyProfileFields } from './BabyProfileFields';
+import { TwinButton } from './TwinButton';
+
+const TWIN_FIELDS = ['birthDate', 'dueDate', 'wakeTime'] as const;
 
 export function NewBabyForm({ onCreated }: { onCreated?: () => void }) {
   const { t } = useTranslation();
@@ -26,10 +29,11 @@ export function NewBabyForm({ onCreated }: { onCreated?: () => void }) {
   const dispatch = useAppDispatch();
   const now = useAppSelector(selectNow);
   const { timeZone } = useAppSelector(selectDeviceLocale);
+  const today = getCalendarDate(now, timeZone);
   const { runRequest, isPending, errorMessage } = useRequest();
   const [isCreated, setIsCreated] = useState(false);
   const [isSuggestionAccepted, setIsSuggestionAccepted] = useState(true);
-  const { control, handleSubmit, formState } = useForm<BabyInput>({
+  const { control, handleSubmit, setValue, formState } = useForm<BabyInput>({
     resolver: standardSchemaResolver(createBabyInputSchema(now)),
     defaultValues: { name: '', birthDate: '', dueDate: null, timeZone, ...DEFAULT_DAY_SETTINGS },
   });
@@ -37,6 +41,10 @@ export function NewBabyForm({ onCreated }: { onCreated?: () => void }) {
   const suggestedBedWindow = suggestBedWindow(wakeTime.value);
   const formatBedWindow = ({ bedWindowStart, bedWindowEnd }: BedWindow) =>
     `${formatClockTime(bedWindowStart)}–${formatClockTime(bedWindowEnd)}`;
+
+  function copyFromTwin(twin: Baby) {
+    for (const name of TWIN_FIELDS) setValue(name, twin[name], { shouldValidate: true });
+  }
 
   const submitForm = handleSubmit(async (values) => {
     const input = isSuggestionAccepted ? { ...values, ...suggestedBedWindow } : values;
@@ -51,7 +59,8 @@ export function NewBabyForm({ onCreated }: { onCreated?: () => void }) {
 
   return (
     <>
-      <BabyProfileFields control={control} today={getCalendarDate(now, timeZone)} />
+      <TwinButton today={today} onPress={copyFromTwin} />
+      <BabyProfileFields control={control} today={today} />
       <PickerField
         mode="time"
         label={t('babySetup.wakeTime')}

@@ -24,6 +24,8 @@ interface InstantFieldProps extends FieldProps {
   placeholder?: string;
   /** In a compact layout, omits the label that would otherwise move above the field. */
   canHideLabel?: boolean;
+  /** Leaves room for a clear button, to line up with a field that has one. */
+  hasClearButtonInset?: boolean;
   /** Chooses the date of a picked time. The default is the past occurrence nearest to the initial value. */
   resolveTime?: (minuteOfDay: number) => number;
   onChange: (instant: number) => void;
@@ -35,6 +37,7 @@ export function InstantField({
   value,
   placeholder,
   canHideLabel,
+  hasClearButtonInset,
   resolveTime,
   onChange,
   ...frame
@@ -101,7 +104,7 @@ export function InstantField({
               {frame.label}
             </Text>
           )}
-          <Row canWrap style={styles.parts}>
+          <Row canWrap style={[styles.parts, hasClearButtonInset && !isCompact && styles.clearButtonInset]}>
             {value !== null && renderPart('date', formatRelativeDate(date, today, 'shortDayMonth'), controls)}
             {renderPart('time', value === null ? placeholder : formatTime(value), controls)}
           </Row>
@@ -114,6 +117,7 @@ export function InstantField({
 const styles = StyleSheet.create({
   label: { padding: spacing.xs },
   parts: { flexShrink: 1 },
+  clearButtonInset: { marginRight: sizes.touchTarget + spacing.sm },
   part: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createDiaper, createFeeding } from '../../../tests/support/careEvents';
-import { parseTime } from '../../../tests/support/fixtures';
+import { createBaby, parseTime } from '../../../tests/support/fixtures';
 import {
   advanceTo,
   pickValue,
@@ -33,6 +33,27 @@ describe('diaper', () => {
     await pressButton('Save');
 
     expect(server.revisions).toMatchObject([{ kind: 'both', time: parseTime('12:33'), note: 'Rash' }]);
+  });
+
+  it.each([
+    ['12:49', true],
+    ['12:53', false],
+  ])('opened at 12:48, at %s has "Now" selected: %s', async (now, isExpectedSelected) => {
+    const services = await renderApp({ now: '12:48' });
+    await pressButton('Diaper');
+
+    await advanceTo(services, now);
+
+    expect(screen.getByRole('radio', { name: 'Now', checked: isExpectedSelected })).toBeVisible();
+  });
+
+  it('names the baby in the toast when there are several', async () => {
+    await renderApp({ babies: [createBaby(), createBaby({ id: 'leo', name: 'Leo' })] });
+    await pressButton('Diaper');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Diaper saved · Mila')).toBeOnTheScreen();
   });
 
   it('is removed by undo', async () => {

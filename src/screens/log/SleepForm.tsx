@@ -56,6 +56,7 @@ export function SleepForm({ sleep, initialTimes }: SleepFormProps) {
         label={t('log.sleep.start')}
         icon="weather-night"
         value={draft.start}
+        hasClearButtonInset={draft.end !== null}
         error={getFieldError('start')}
         onChange={changeStart}
       />

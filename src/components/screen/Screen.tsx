@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
 import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +8,7 @@ import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { useTheme } from '../../theme/theme';
 import { contentColumn, spacing } from '../../theme/tokens';
 import { ScreenFooter } from './ScreenFooter';
-import { useToastInset } from './useToastInset';
+import { ToastInset } from './ToastInset';
 
 interface ScreenProps {
   /** Stays above the scrolling content. */
@@ -30,11 +31,11 @@ export function Screen({
 }: PropsWithChildren<ScreenProps>) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isRoute = use(NavigationContext) !== undefined;
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const { scrollViewRef, scrollToFocusedInput } = useScrollToFocusedInput<ScrollViewInstance>();
   const [footerHeight, setFooterHeight] = useState(0);
-  useToastInset(footer ? footerHeight : 0, isAboveTabBar);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
@@ -62,6 +63,7 @@ export function Screen({
           {footer}
         </ScreenFooter>
       )}
+      {isRoute && <ToastInset footerHeight={footer ? footerHeight : 0} isAboveTabBar={isAboveTabBar} />}
     </KeyboardAvoidingView>
   );
 }

@@ -5,16 +5,29 @@ import { Icon } from '../../components/Icon';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import type { Baby } from '../../domain/baby/baby';
 import { useBaby, useBabySelector } from '../../hooks/useBaby';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLogFeedback } from '../../hooks/useLogFeedback';
 import { useAppDispatch } from '../../hooks/useStore';
-import { selectSleeps } from '../../store/events/eventSelectors';
+import { selectForgottenSleep, selectRunningSleep } from '../../store/events/eventSelectors';
 import { toggleSleep } from '../../store/events/sleepThunks';
+import type { RootState } from '../../store/types';
 import { useTheme } from '../../theme/theme';
 import { FIXED_LAYOUT_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
 import { useLogSheet } from '../log/LogSheetProvider';
 import { useStateLabel } from './useStateLabel';
+
+const ICONS_BY_ACTION = {
+  start: 'moon-waning-crescent',
+  end: 'white-balance-sunny',
+  setEnd: 'timer-alert-outline',
+} as const;
+
+function selectButtonAction(state: RootState, baby: Baby): keyof typeof ICONS_BY_ACTION {
+  if (selectRunningSleep(state, baby)) return 'end';
+  return selectForgottenSleep(state, baby) ? 'setEnd' : 'start';
+}
 
 export function SleepButton() {
   const { t } = useTranslation();
@@ -24,8 +37,7 @@ export function SleepButton() {
   const dispatch = useAppDispatch();
   const isCompact = useIsCompactLayout();
   const baby = useBaby();
-  // A forgotten timer counts too, because a press then asks for its end.
-  const hasOpenSleep = useBabySelector(selectSleeps).some(({ end }) => end === null);
+  const action = useBabySelector(selectButtonAction);
   const stateLabel = useStateLabel(baby);
 
   function handlePress() {
@@ -47,19 +59,15 @@ export function SleepButton() {
     >
       {!isCompact && (
         <Column align="center" justify="center" style={[styles.icon, { backgroundColor: colors.accent }]}>
-          <Icon
-            name={hasOpenSleep ? 'white-balance-sunny' : 'moon-waning-crescent'}
-            size={24}
-            color="skyDeep"
-          />
+          <Icon name={ICONS_BY_ACTION[action]} size={24} color="skyDeep" />
         </Column>
       )}
       <Column isFlexible align={isCompact ? 'center' : 'stretch'}>
         <Text {...textProps} variant="subheading" color="onSky">
-          {t(hasOpenSleep ? 'today.toggle.end' : 'today.toggle.start')}
+          {t(`today.toggle.${action}`)}
         </Text>
         <Text {...textProps} variant="caption" color="onSkySecondary">
-          {stateLabel}
+          {action === 'setEnd' ? t('today.state.timerRunning') : stateLabel}
         </Text>
       </Column>
     </Touchable>

@@ -15,6 +15,7 @@ import { selectToday } from '../../store/babies/babySelectors';
 import { FIXED_LAYOUT_FONT_SCALE, spacing } from '../../theme/tokens';
 import { BabySwitcherButton } from '../babySwitcher/BabySwitcherButton';
 import { OtherBabyChips } from '../babySwitcher/OtherBabyChips';
+import { useBabyTone } from '../babySwitcher/useBabyTone';
 import { SyncChip } from '../sync/SyncChip';
 
 export function TodayHeader() {
@@ -23,6 +24,7 @@ export function TodayHeader() {
   const navigation = useAppNavigation();
   const isCompact = useIsCompactLayout();
   const baby = useBaby();
+  const tone = useBabyTone(baby);
   const today = useBabySelector(selectToday);
   const age = formatAge(getAge(baby, today));
 
@@ -30,7 +32,7 @@ export function TodayHeader() {
     <>
       <Row gap="sm" style={styles.header}>
         <BabySwitcherButton style={styles.switcher}>
-          <Avatar name={baby.name} />
+          <Avatar name={baby.name} tone={tone} />
           <Column isFlexible>
             <Row gap="xxs">
               <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>

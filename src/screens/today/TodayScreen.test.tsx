@@ -138,7 +138,7 @@ describe('sleep button', () => {
   it('asks for the end of a forgotten timer', async () => {
     await renderApp({ now: '15:00', events: [createSleep('09:00', null)] });
 
-    await pressButton('Woke up Timer still running');
+    await pressButton('Set the end Timer still running');
 
     expect(screen.getByRole('button', { name: /^End.*Choose/ })).toBeVisible();
   });

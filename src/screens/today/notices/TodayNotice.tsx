@@ -4,6 +4,7 @@ import { napCountNotices, stageChangeNotice } from '../../growth/growthNotices';
 import { articleNotices } from '../../learn/articleNotices';
 import { reminderNotices } from '../../notifications/reminderNotices';
 import { personalizationNotices } from '../../personalization/personalizationNotices';
+import { trialEndingNotice } from '../../premium/trialEndingNotice';
 import { syncNotices } from '../../sync/syncNotices';
 import { forgottenTimerNotice, lastWakeNotice, morningWakeNotice, unloggedSleepNotice } from './logNotices';
 import { longNapNotice, overdueNapNotice } from './napNotices';
@@ -22,6 +23,7 @@ const NOTICES: Notice[] = [
   stageChangeNotice,
   unloggedSleepNotice,
   lastWakeNotice,
+  trialEndingNotice,
   // Personalized mode also adapts the nap count, so its offer comes first.
   ...personalizationNotices,
   ...napCountNotices,

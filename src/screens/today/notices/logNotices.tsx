@@ -34,7 +34,7 @@ function ForgottenTimerCard({ subject: sleep }: { subject: Sleep }) {
       message={t('today.notice.forgottenTimer.message', { date, time: formatTime(sleep.start) })}
       actions={[
         {
-          label: t('today.notice.forgottenTimer.action'),
+          label: t('today.toggle.setEnd'),
           onPress: () => openLogSheet({ type: 'sleep', event: sleep }),
         },
       ]}

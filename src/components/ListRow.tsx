@@ -32,7 +32,7 @@ export function ListRow({ leading, value, trailing, isSelected, onPress, ...text
       {leading}
       <ItemText {...text} />
       {value !== undefined && (
-        <Text color="textSecondary" align="right" style={styles.value}>
+        <Text color="textSecondary" align="right" maxFontSizeMultiplier={1.4} style={styles.value}>
           {value}
         </Text>
       )}

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useTheme } from '../theme/theme';
 import { radii, sizes, spacing } from '../theme/tokens';
 import { Column, Row } from './Layout';
@@ -20,10 +21,12 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const { colors, shadows } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <Row
       role="radiogroup"
       aria-label={label}
+      canWrap={hasLargeText}
       align="stretch"
       style={[styles.track, { backgroundColor: colors.muted }]}
     >

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { SkyBanner } from '../../components/illustrations/SkyBanner';
@@ -6,6 +7,7 @@ import { IntroText } from '../../components/IntroText';
 import { Row } from '../../components/Layout';
 import { Screen } from '../../components/screen/Screen';
 import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens';
 import { useSignOut } from '../account/useSignOut';
 import { NewBabyForm } from './NewBabyForm';
 
@@ -14,7 +16,9 @@ export function BabySetupScreen({ navigation }: ScreenProps<'BabySetup'>) {
   const signOut = useSignOut();
   return (
     <Screen banner={<SkyBanner height={130} />}>
-      <IntroText title={t('babySetup.title')} titleVariant="title" message={t('babySetup.subtitle')} />
+      <View style={styles.intro}>
+        <IntroText title={t('babySetup.title')} titleVariant="title" message={t('babySetup.subtitle')} />
+      </View>
       <NewBabyForm />
       <Button
         label={t('babySetup.joinWithCode')}
@@ -33,3 +37,7 @@ export function BabySetupScreen({ navigation }: ScreenProps<'BabySetup'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  intro: { marginBottom: spacing.sm },
+});

@@ -1,13 +1,14 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { Tone } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
-import { FIXED_LAYOUT_FONT_SCALE, radii, spacing } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 
 interface KindPickerProps<Kind> {
   label: string;
@@ -27,7 +28,7 @@ export function KindPicker<Kind extends string>({
 }: KindPickerProps<Kind>) {
   const { colors, tints } = useTheme();
   const isCompact = useIsCompactLayout();
-  const hasLargeText = useWindowDimensions().fontScale > FIXED_LAYOUT_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const selectedStyle = { borderWidth: 2, borderColor: colors[tone], backgroundColor: tints[tone] };
 
   return (

@@ -21,14 +21,14 @@ export function useEventDraft<Content extends EventContent>(createInitialDraft: 
   const getValidationMessage = useValidationMessage();
   const [initialDraft] = useState(() => createInitialDraft(clock.getNow()));
   const [draft, setDraft] = useState(initialDraft);
-  const [issues, setIssues] = useState<FieldIssue[]>([]);
+  const [issues, setIssues] = useState<FieldIssue[]>();
   // The joined notes of a merged sleep may already exceed the limit for typed notes.
   const maxNoteLength = Math.max(MAX_NOTE_LENGTH, initialDraft.note?.length ?? 0);
 
   function updateDraft(changes: Partial<Content>) {
     const nextDraft = { ...draft, ...changes };
     setDraft(nextDraft);
-    setIssues([]);
+    setIssues(undefined);
     setIsDirty(!isEqual(nextDraft, initialDraft));
   }
 
@@ -36,11 +36,11 @@ export function useEventDraft<Content extends EventContent>(createInitialDraft: 
   function submitContent(content: Content, onValid: (content: Content) => void) {
     const trimmed = { ...content, note: content.note?.trim() || null };
     const result = createEventContentSchema(clock.getNow(), maxNoteLength).safeParse(trimmed);
-    setIssues(result.error?.issues ?? []);
+    setIssues(result.error?.issues);
     if (result.success) onValid(trimmed);
   }
 
   const getFieldError = (field: keyof Content) =>
-    getValidationMessage(issues.find((issue) => issue.path[0] === field));
+    getValidationMessage(issues?.find((issue) => issue.path[0] === field));
   return { draft, maxNoteLength, updateDraft, submitContent, getFieldError };
 }

@@ -19,6 +19,12 @@ describe('at 200% text size', () => {
     expect(screen.getByRole('button', { name: /^Fed/ })).toHaveStyle({ flexBasis: '100%' });
   });
 
+  it('wraps a segmented control between its options', async () => {
+    await pressButton('Feeding');
+
+    expect(screen.getByRole('radio', { name: 'Sleep' }).parent).toHaveStyle({ flexWrap: 'wrap' });
+  });
+
   it('wraps the kinds of feeding into two columns', async () => {
     await pressButton('Feeding');
 

@@ -6,14 +6,13 @@ import {
   createLastNight,
   createSleepToday,
   getTimeToday,
+  LONG_NAME,
   openFamily,
   pressButton,
   setAppTime,
   TODAY,
 } from '../support/browser';
-import { captureScreen } from '../support/screenshot';
-
-const captureFullScreen = (page: Page, name: string) => captureScreen(page, name, { isFullHeight: true });
+import { captureFullScreen, captureScreen } from '../support/screenshot';
 
 async function capturePushedScreen(page: Page, button: string | RegExp, name: string) {
   await pressButton(page, button);
@@ -51,12 +50,13 @@ test('guidance: preterm with nothing logged', async ({ page }) => {
   await openFamily(page, { ageWeeks: 2, baby: { dueDate: addDays(TODAY, 28) } });
   await captureScreen(page, 'advice-preterm');
   await capturePushedScreen(page, /^Sleep, last 24/, 'amount-empty');
+  await capturePushedScreen(page, /^Full schedule from/, 'age-guide-preterm');
   await setAppTime(page, getTimeToday('23:00'));
   await captureScreen(page, 'advice-night-unlogged');
 });
 
 test('guidance: 13 weeks', async ({ page }) => {
-  const baby = { name: 'Maximiliana Alexandrina Wolkenstein-Roux' };
+  const baby = { name: LONG_NAME };
   await openFamily(page, { ageWeeks: 13, now: getTimeToday('19:00', -1), baby });
   await capturePushedScreen(page, 'Upcoming days', 'upcoming-stage-change');
   await setAppTime(page, getTimeToday('07:30'));

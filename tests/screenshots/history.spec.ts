@@ -1,8 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { seedEvents, seedMembership, seedUser } from '../../dev/seed/seedDatabase';
+import { seedEvents } from '../../dev/seed/seedDatabase';
 import {
-  createEmail,
   createLastNight,
   createSleepToday,
   getTimeToday,
@@ -11,16 +10,17 @@ import {
   pressButton,
   pressTab,
   seedFamily,
+  seedMember,
   signIn,
 } from '../support/browser';
-import { captureScreen } from '../support/screenshot';
+import { failFirestoreQueries } from '../support/firestoreRequests';
+import { captureFullScreen, captureScreen } from '../support/screenshot';
 
 const createDiaperAt = (time: number) => ({ type: 'diaper', kind: 'wet', time, note: null }) as const;
 
 test('history: days', async ({ page }) => {
   const { owner, baby } = await seedFamily({ sampleDays: 3 });
-  const member = await seedUser({ email: createEmail(), displayName: 'Sam' });
-  await seedMembership(baby, member);
+  const member = await seedMember(baby, 'Sam');
   await seedEvents(baby, [createDiaperAt(getTimeToday('12:30'))], member.id);
   await openApp(page);
   await signIn(page, owner.email);
@@ -47,7 +47,7 @@ test('history: duplicates on the free tier', async ({ page }) => {
     ],
   });
   await pressTab(page, 'History');
-  await captureScreen(page, 'history-locked', { isFullHeight: true });
+  await captureFullScreen(page, 'history-locked');
 
   await page.getByRole('radio', { name: 'Diaper' }).click();
   await captureScreen(page, 'history-locked-empty');
@@ -66,4 +66,16 @@ test('history: empty and offline', async ({ page, context }) => {
   await pressButton(page, 'Add an entry');
   await pressButton(page, 'Save');
   await captureScreen(page, 'history-offline');
+});
+
+test('history: load error', async ({ page }) => {
+  await openFamily(page, { events: [createLastNight()] });
+  await failFirestoreQueries(page);
+  await pressTab(page, 'History');
+  await expect(page.getByText('Earlier days didn’t load')).toBeVisible();
+  await captureScreen(page, 'history-error');
+
+  await page.getByRole('radio', { name: 'Diaper' }).click();
+  await expect(page.getByRole('heading', { name: 'Earlier days didn’t load' })).toBeVisible();
+  await captureScreen(page, 'history-error-empty');
 });

@@ -1,28 +1,28 @@
-import { test } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
 import { addDays } from '../../src/domain/time/calendar';
 import { openFamily, pressButton, pressTab, TODAY } from '../support/browser';
-import { captureScreen } from '../support/screenshot';
+import { captureFullScreen, captureScreen } from '../support/screenshot';
+
+const pressDay = (page: Page, dayOffset: number) =>
+  page
+    .getByTestId(`day-${addDays(TODAY, dayOffset)}`)
+    .first()
+    .click();
 
 test('insights: logged days', async ({ page }) => {
   await openFamily(page, { sampleDays: 27 });
   await pressTab(page, 'Insights');
-  await captureScreen(page, 'insights-week', { isFullHeight: true });
+  await captureFullScreen(page, 'insights-week');
 
-  await page
-    .getByTestId(`day-${addDays(TODAY, -2)}`)
-    .first()
-    .click();
+  await pressDay(page, -2);
   await captureScreen(page, 'insights-day');
   await pressButton(page, 'Close');
 
   await page.getByRole('radio', { name: '30 days' }).click();
-  await captureScreen(page, 'insights-month', { isFullHeight: true });
+  await captureFullScreen(page, 'insights-month');
 
-  await page
-    .getByTestId(`day-${addDays(TODAY, -27)}`)
-    .first()
-    .click();
+  await pressDay(page, -27);
   await captureScreen(page, 'insights-partial-day');
 });
 

@@ -1,20 +1,20 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
-import { openFamily, pressButton, pressTab } from '../support/browser';
-import { captureScreen } from '../support/screenshot';
+import { LONG_NAME, openFamily, pressButton, pressTab } from '../support/browser';
+import { captureFullScreen, captureScreen } from '../support/screenshot';
 
 test('learn: articles', async ({ page }) => {
   await openFamily(page);
   await pressTab(page, 'Learn');
-  await captureScreen(page, 'learn-development', { isFullHeight: true });
+  await captureFullScreen(page, 'learn-development');
 
   await pressButton(page, /likely\snow/);
   await page.getByRole('heading', { name: 'What to try tonight' }).waitFor();
-  await captureScreen(page, 'learn-reader', { isFullHeight: true });
+  await captureFullScreen(page, 'learn-reader');
   await pressButton(page, 'Back');
 
   await page.getByRole('radio', { name: 'Knowledge & tools' }).click();
-  await captureScreen(page, 'learn-knowledge', { isFullHeight: true });
+  await captureFullScreen(page, 'learn-knowledge');
 
   await page.getByLabel('Search articles').fill('transi');
   await captureScreen(page, 'learn-search');
@@ -28,7 +28,7 @@ test('learn: tools', async ({ page }) => {
   await page.getByRole('radio', { name: 'Knowledge & tools' }).click();
 
   await pressButton(page, /^Wake-window calculator/);
-  await captureScreen(page, 'learn-calculator', { isFullHeight: true });
+  await captureFullScreen(page, 'learn-calculator');
   await pressButton(page, 'Back');
 
   await pressButton(page, /^Wind-down checklist/);
@@ -36,16 +36,28 @@ test('learn: tools', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Fresh diaper' }).click();
   await captureScreen(page, 'learn-wind-down');
 
+  for (const name of ['A feed', 'A story', 'Into bed']) await page.getByRole('checkbox', { name }).click();
+  await captureFullScreen(page, 'learn-wind-down-complete');
+
   await pressButton(page, 'Edit steps');
   await captureScreen(page, 'learn-wind-down-editor');
   await pressButton(page, 'Dim the lights');
   await captureScreen(page, 'learn-wind-down-step');
+
+  await pressButton(page, 'Delete');
+  for (const name of [/^Fresh diaper/, /^A feed/, /^A story/, /^Into bed/]) {
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await pressButton(page, name);
+    await pressButton(page, 'Delete');
+  }
+  await expect(page.getByText('Step deleted')).toBeHidden();
+  await captureScreen(page, 'learn-wind-down-empty');
 });
 
 test('learn: toddler without Premium', async ({ page }) => {
   await openFamily(page, {
     ageWeeks: 77,
-    baby: { name: 'Maximiliana Alexandrina Wolkenstein-Roux', premiumExpiresAt: null },
+    baby: { name: LONG_NAME, premiumExpiresAt: null },
   });
   await pressTab(page, 'Learn');
   await captureScreen(page, 'learn-development-locked');
@@ -54,7 +66,7 @@ test('learn: toddler without Premium', async ({ page }) => {
   await captureScreen(page, 'learn-reader-locked');
 });
 
-test('learn: notice on Today and a failed read', async ({ page }) => {
+test('learn: notice on Today, failed and pending reads', async ({ page }) => {
   await page.route('**/*.md', (route) => route.abort());
   await openFamily(page, { sampleDays: 2 });
   await captureScreen(page, 'learn-today-notice');
@@ -62,4 +74,13 @@ test('learn: notice on Today and a failed read', async ({ page }) => {
   await pressTab(page, 'Learn');
   await pressButton(page, /^From four naps/);
   await captureScreen(page, 'learn-reader-error');
+
+  await pressButton(page, 'Back');
+  await page.getByRole('radio', { name: 'Knowledge & tools' }).click();
+  await page.getByLabel('Search articles').fill('transi');
+  await captureScreen(page, 'learn-search-error');
+
+  await page.route('**/*.md', () => {});
+  await pressButton(page, /^From four naps/);
+  await captureScreen(page, 'learn-reader-loading');
 });

@@ -1,5 +1,6 @@
 import { test } from '@playwright/test';
 
+import { addMinutes } from '../../src/domain/time/duration';
 import {
   createLastNight,
   createSleepToday,
@@ -7,8 +8,9 @@ import {
   openFamily,
   pickValue,
   pressButton,
+  setAppTime,
 } from '../support/browser';
-import { captureScreen } from '../support/screenshot';
+import { captureDialog, captureFullScreen, captureScreen, getButtonHandle } from '../support/screenshot';
 
 test('log sheet: sleep', async ({ page }) => {
   await openFamily(page, { events: [createLastNight(), createSleepToday('10:00', '11:00')] });
@@ -17,14 +19,24 @@ test('log sheet: sleep', async ({ page }) => {
 
   await pickValue(page, 'Start time', '10:45');
   await pickValue(page, 'End time', '11:30');
+  await captureDialog(page, 'Save', 'log-sleep-overlap');
+
   await pressButton(page, 'Save');
-  await captureScreen(page, 'log-sleep-overlap');
-
   await pressButton(page, 'Merge');
-  await captureScreen(page, 'log-sleep-toast');
-
   await pressButton(page, /Nap 1/);
   await captureScreen(page, 'log-sleep-edit');
+  await captureDialog(page, 'Delete entry', 'log-delete-dialog');
+});
+
+test('log sheet: toast', async ({ page }) => {
+  let { now } = await openFamily(page, { events: [createLastNight(), createSleepToday('12:30', null)] });
+  const sleepButton = await getButtonHandle(page, /^Woke up/);
+  async function toggleSleep() {
+    now = addMinutes(now, 20);
+    await setAppTime(page, now);
+    await sleepButton.click();
+  }
+  await captureScreen(page, 'log-sleep-toast', { beforeCapture: toggleSleep, afterCapture: toggleSleep });
 });
 
 test('log sheet: feeding, diaper and night waking', async ({ page }) => {
@@ -37,7 +49,7 @@ test('log sheet: feeding, diaper and night waking', async ({ page }) => {
     note: null,
   } as const;
   await openFamily(page, { events: [createLastNight(), createSleepToday('10:00', '11:00'), bottle] });
-  await captureScreen(page, 'log-summary', { isFullHeight: true });
+  await captureFullScreen(page, 'log-summary');
 
   await pressButton(page, 'Feeding');
   await captureScreen(page, 'log-bottle');

@@ -4,11 +4,11 @@ import {
   createLastNight,
   getTimeToday,
   openFamily,
+  openFromMore,
   pressButton,
-  pressTab,
   updatePreviewSettings,
 } from '../support/browser';
-import { captureScreen } from '../support/screenshot';
+import { captureFullScreen, captureScreen } from '../support/screenshot';
 
 test('notifications: permission states', async ({ page }) => {
   await openFamily(page, {
@@ -16,13 +16,12 @@ test('notifications: permission states', async ({ page }) => {
     events: [createLastNight()],
     preview: { notificationPermission: 'undetermined', canScheduleExactAlarms: false },
   });
-  await captureScreen(page, 'notifications-today-permission', { isFullHeight: true });
+  await captureFullScreen(page, 'notifications-today-permission');
 
   await pressButton(page, 'Allow notifications');
   await captureScreen(page, 'notifications-today-exact-alarms');
 
-  await pressTab(page, 'More');
-  await pressButton(page, /^Settings/);
+  await openFromMore(page, /^Settings/);
   await captureScreen(page, 'notifications-settings-exact-alarms');
 
   await pressButton(page, 'Open the setting');

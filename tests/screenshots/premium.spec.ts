@@ -1,18 +1,13 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { getTimeToday, openFamily, pressButton, pressTab, setAppTime } from '../support/browser';
-import { captureScreen } from '../support/screenshot';
+import { getTimeToday, openFamily, openFromMore, pressButton, setAppTime } from '../support/browser';
+import { captureFullScreen, captureScreen } from '../support/screenshot';
 
 const preview = { isDevPanelHidden: false };
 
-async function openPremium(page: Page) {
-  await pressTab(page, 'More');
-  await pressButton(page, /^Premium/);
-}
-
 async function captureState(page: Page, name: string, expectedText: string) {
   await expect(page.getByText(expectedText).last()).toBeVisible();
-  await captureScreen(page, `premium-${name}`, { isFullHeight: true });
+  await captureFullScreen(page, `premium-${name}`);
 }
 
 async function chooseInPanel(page: Page, option: string) {
@@ -29,7 +24,7 @@ async function pressInPanel(page: Page, button: string) {
 
 test('premium trial and offline', async ({ page, context }) => {
   await openFamily(page, { baby: { premiumExpiresAt: getTimeToday('00:00', 12) } });
-  await openPremium(page);
+  await openFromMore(page, /^Premium/);
   await captureState(page, 'trial', 'Billed monthly');
 
   await pressButton(page, 'Privacy');
@@ -39,7 +34,7 @@ test('premium trial and offline', async ({ page, context }) => {
 
   await pressButton(page, 'Close');
   await context.setOffline(true);
-  await openPremium(page);
+  await openFromMore(page, /^Premium/);
   await captureState(page, 'offline', 'The plans appear');
 
   await setAppTime(page, getTimeToday('12:48', 4));
@@ -52,7 +47,7 @@ test('premium outcomes', async ({ page }) => {
   await captureState(page, 'today-free', 'See the whole day’s plan');
 
   await chooseInPanel(page, 'unavailable');
-  await openPremium(page);
+  await openFromMore(page, /^Premium/);
   await captureState(page, 'unavailable', 'The store isn’t available');
 
   await chooseInPanel(page, 'cancelled');
@@ -73,10 +68,19 @@ test('premium outcomes', async ({ page }) => {
 });
 
 test('premium subscription', async ({ page }) => {
-  await openFamily(page, { preview, now: Date.now(), baby: { premiumExpiresAt: getTimeToday('12:00', -1) } });
-  await openPremium(page);
+  // The app's clock must not be behind the server's, which dates the refund.
+  const now = getTimeToday('12:48', 1);
+  await openFamily(page, { preview, now, baby: { premiumExpiresAt: getTimeToday('12:00', -1) } });
+  await openFromMore(page, /^Premium/);
   await pressButton(page, /^Subscribe/);
   await captureState(page, 'active', 'Renews automatically on');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Settings/);
+  await pressButton(page, 'Delete account');
+  await captureState(page, 'billing-warning', 'The store will keep billing you');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Premium/);
 
   await pressInPanel(page, 'hold');
   await captureState(page, 'on-hold', 'The store couldn’t take the payment.');

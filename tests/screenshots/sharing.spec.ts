@@ -1,30 +1,20 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
-import { seedMembership, seedUser } from '../../dev/seed/seedDatabase';
 import { getBabies } from '../../functions/src/common/database';
 import { getMembershipReference } from '../../functions/src/common/membership';
-import type { Baby } from '../../src/domain/baby/baby';
 import {
-  createEmail,
+  LONG_NAME,
   openApp,
   openFamily,
-  pickValue,
+  openFromMore,
   pressButton,
   pressTab,
   seedFamily,
+  seedMember,
   signIn,
 } from '../support/browser';
-import { captureScreen } from '../support/screenshot';
-
-const LONG_NAME = 'Maximiliana Alexandrina Featherstonehaug';
-
-const captureFullScreen = (page: Page, name: string) => captureScreen(page, name, { isFullHeight: true });
-
-async function seedMember(baby: Baby, displayName: string) {
-  const user = await seedUser({ email: createEmail(), displayName });
-  await seedMembership(baby, user);
-  return user;
-}
+import { failFirestoreQueries } from '../support/firestoreRequests';
+import { captureDialog, captureFullScreen, captureScreen } from '../support/screenshot';
 
 test('sharing as the owner', async ({ page }) => {
   const { baby } = await openFamily(page);
@@ -41,6 +31,7 @@ test('sharing as the owner', async ({ page }) => {
   await expect(page.getByText('Share code')).toBeVisible();
   await captureFullScreen(page, 'sharing-code');
 
+  await captureDialog(page, 'Revoke', 'sharing-revoke-dialog');
   await pressButton(page, 'Revoke');
   await pressButton(page, 'Revoke code');
   await getBabies().doc(baby.id).update({ premiumExpiresAt: null });
@@ -53,6 +44,7 @@ test('sharing as the owner', async ({ page }) => {
 
   await pressButton(page, /^Sam/);
   await captureScreen(page, 'sharing-member-sheet');
+  await captureDialog(page, 'Remove Sam', 'sharing-remove-dialog');
 
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
@@ -67,12 +59,16 @@ test('sharing and settings as a member', async ({ page }) => {
   const member = await seedMember(baby, 'Sam');
   await openApp(page);
   await signIn(page, member.email);
-  await pressTab(page, 'More');
-  await pressButton(page, /^Sharing/);
+  await openFromMore(page, /^Sharing/);
   await expect(page.getByText('2 of 6')).toBeVisible();
   await captureFullScreen(page, 'sharing-as-member');
+  await captureDialog(page, /^Stop following/, 'sharing-leave-dialog');
 
   await pressButton(page, 'Back');
+  await pressButton(page, /^Premium/);
+  await captureFullScreen(page, 'premium-shared');
+
+  await pressButton(page, 'Close');
   await pressButton(page, /^Settings/);
   await pressButton(page, /Profile and schedule/);
   await captureFullScreen(page, 'baby-settings-as-member');
@@ -91,43 +87,10 @@ test('sharing and settings as a member', async ({ page }) => {
   await captureScreen(page, 'join-error');
 });
 
-test('settings and account deletion', async ({ page }) => {
-  const { baby } = await openFamily(page, { baby: { timeZone: 'Europe/Berlin' } });
-  await seedMember(baby, 'Sam');
-  await pressTab(page, 'More');
-  await pressButton(page, /^Settings/);
-  await captureFullScreen(page, 'settings');
-
-  await pressButton(page, /Profile and schedule/);
-  await pickValue(page, 'Latest bedtime', '19:00');
-  await captureFullScreen(page, 'baby-settings');
-
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Discard');
-  await pressButton(page, 'Delete account');
-  await captureFullScreen(page, 'delete-account-babies');
-
-  await pressButton(page, 'Make Sam the owner');
-  await captureScreen(page, 'transfer-dialog');
-
-  await pressButton(page, 'Transfer');
-  await expect(page.getByText('Sam is now the owner')).toBeVisible();
-  await expect(page.getByText('Sam is now the owner')).toBeHidden();
-  await captureFullScreen(page, 'delete-account-password');
-});
-
-test('settings sheets and About', async ({ page }) => {
+test('sharing with a load error', async ({ page }) => {
   await openFamily(page);
-  await pressTab(page, 'More');
-  await pressButton(page, /^Settings/);
-  await pressButton(page, /^Theme/);
-  await captureScreen(page, 'settings-theme');
-
-  await pressButton(page, 'Close');
-  await pressButton(page, /^Your name/);
-  await captureScreen(page, 'settings-name');
-
-  await pressButton(page, 'Close');
-  await pressButton(page, /^About/);
-  await captureFullScreen(page, 'about');
+  await failFirestoreQueries(page);
+  await openFromMore(page, /^Sharing/);
+  await expect(page.getByText('Your invite codes couldn’t be loaded')).toBeVisible();
+  await captureScreen(page, 'sharing-error');
 });

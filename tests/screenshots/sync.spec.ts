@@ -1,6 +1,13 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { createLastNight, createSleepToday, getTimeToday, openFamily, pressButton } from '../support/browser';
+import {
+  createLastNight,
+  createSleepToday,
+  getTimeToday,
+  openFamily,
+  pressButton,
+  pressTab,
+} from '../support/browser';
 import { createEvent } from '../support/fixtures';
 import { captureScreen } from '../support/screenshot';
 
@@ -33,6 +40,9 @@ test('sync states', async ({ page, context }) => {
   await reloadWithRow(page, `${keyPrefix}outbox`, JSON.stringify(outboxRow));
   await expect(page.getByText('2 entries weren’t sent')).toBeVisible();
   await captureScreen(page, 'sync-refused');
+  await pressTab(page, 'History');
+  await captureScreen(page, 'history-refused');
+  await pressTab(page, 'Today');
   await pressButton(page, '2 not sent');
   await captureScreen(page, 'sync-sheet-refused');
 

@@ -6,16 +6,16 @@ import {
   createLastNight,
   createSleepToday,
   getTimeToday,
+  LONG_NAME,
   openFamily,
   pressButton,
   pressTab,
   type FamilyOptions,
 } from '../support/browser';
-import { captureScreen } from '../support/screenshot';
+import { captureFullScreen, captureScreen } from '../support/screenshot';
 
 const morning = [createLastNight(), createSleepToday('08:30', '09:25'), createSleepToday('11:06', '11:36')];
 const shortNaps = ['08', '10', '12', '14'].map((hour) => createSleepToday(`${hour}:25`, `${hour}:55`));
-const longName = 'Maximiliana Alexandrina Wolkenstein-Roux';
 
 const STATES: Record<string, FamilyOptions> = {
   napping: { now: getTimeToday('13:52'), events: [...morning, createSleepToday('13:18', null)] },
@@ -31,7 +31,7 @@ const STATES: Record<string, FamilyOptions> = {
   night: { now: getTimeToday('22:14'), sampleDays: 2 },
   'night-waking': { now: getTimeToday('02:12'), events: [createLastNight('02:00')] },
   'up-for-the-day': { now: getTimeToday('06:15'), events: [createLastNight('04:30')] },
-  'nothing-logged': { baby: { name: longName } },
+  'nothing-logged': { baby: { name: LONG_NAME } },
   'unlogged-sleep': { now: getTimeToday('16:40'), events: morning },
   'forgotten-timer': { events: [createSleepContent(getTimeToday('14:00', -1), null)] },
   'time-zone': { sampleDays: 2, baby: { timeZone: 'Europe/Berlin' } },
@@ -47,16 +47,16 @@ for (const [name, options] of Object.entries(STATES)) {
 test('today: plan', async ({ page }) => {
   const { owner, baby } = await openFamily(page, { sampleDays: 2 });
   await captureScreen(page, 'today-plan');
-  await captureScreen(page, 'today-timeline', { isFullHeight: true });
+  await captureFullScreen(page, 'today-timeline');
 
   await pressButton(page, /awake|earlier/);
   await captureScreen(page, 'today-reason');
   await pressButton(page, 'Close');
 
-  await seedBaby(owner, { name: longName, birthDate: baby.birthDate, createdAt: baby.createdAt + 1 });
+  await seedBaby(owner, { name: LONG_NAME, birthDate: baby.birthDate, createdAt: baby.createdAt + 1 });
   await pressButton(page, /^Mila/);
   await captureScreen(page, 'today-switcher');
-  await page.getByRole('radio', { name: longName }).click();
+  await page.getByRole('radio', { name: LONG_NAME }).click();
   await captureScreen(page, 'today-twins');
 
   await pressTab(page, 'Insights');

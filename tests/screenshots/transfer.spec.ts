@@ -1,10 +1,10 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { getTimeToday, openFamily, pressButton, pressTab, TODAY } from '../support/browser';
+import { getTimeToday, openFamily, openFromMore, pressButton, TODAY } from '../support/browser';
+import { failFirestoreQueries, pauseFirestore } from '../support/firestoreRequests';
 import { generateHuckleberryCsv } from '../support/importFiles';
-import { captureScreen } from '../support/screenshot';
+import { captureFullScreen } from '../support/screenshot';
 
-const FIRESTORE_REQUESTS = /google\.firestore/;
 const HISTORY = [
   generateHuckleberryCsv(150, getTimeToday('00:00')),
   `Sleep,${TODAY} 09:00,${TODAY} 10:00,,,,,${'A long note. '.repeat(20)}`,
@@ -32,19 +32,7 @@ async function chooseFiles(page: Page, buttonName: string, textsByName: Record<s
 
 async function captureStep(page: Page, heading: string, name: string) {
   await expect(page.getByRole('heading', { name: heading })).toBeVisible({ timeout: 45_000 });
-  await captureScreen(page, name, { isFullHeight: true });
-}
-
-/** Holds Firestore's requests until the returned function is called, to keep a progress state on screen. */
-async function pauseFirestore(page: Page) {
-  const { promise, resolve } = Promise.withResolvers<void>();
-  await page.route(FIRESTORE_REQUESTS, (route) => promise.then(() => route.continue()));
-  return resolve;
-}
-
-async function openFromMore(page: Page, name: RegExp) {
-  await pressTab(page, 'More');
-  await pressButton(page, name);
+  await captureFullScreen(page, name);
 }
 
 test('import: preview, progress and summary', async ({ page }) => {
@@ -114,4 +102,12 @@ test('export: empty and offline', async ({ page }) => {
   await page.context().setOffline(true);
   await openFromMore(page, /^Export/);
   await captureStep(page, 'Your log is yours', 'export-offline');
+});
+
+test('export: failure', async ({ page }) => {
+  await openFamily(page);
+  await failFirestoreQueries(page);
+  await openFromMore(page, /^Export/);
+  await pressButton(page, 'Export as CSV');
+  await captureStep(page, 'The export didn’t finish', 'export-error');
 });

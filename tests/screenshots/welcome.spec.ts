@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { seedUser } from '../../dev/seed/seedDatabase';
 import { createEmail, openApp, pickValue, pressButton, signIn } from '../support/browser';
-import { captureScreen } from '../support/screenshot';
+import { captureFullScreen, captureScreen } from '../support/screenshot';
 
 test('welcome', async ({ page }) => {
   const { email } = await seedUser({ email: createEmail(), displayName: 'Alex' });
@@ -29,5 +29,5 @@ test('baby setup', async ({ page }) => {
 
   await pickValue(page, 'Usual wake-up time', '09:30');
   await pressButton(page, 'See the schedule');
-  await captureScreen(page, 'baby-setup-errors', { isFullHeight: true });
+  await captureFullScreen(page, 'baby-setup-errors');
 });

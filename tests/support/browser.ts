@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { PREVIEW_SETTINGS_KEY, type PreviewSettings } from '../../dev/browser/previewSettings';
 import { createSampleLog } from '../../dev/seed/sampleLog';
-import { seedBaby, seedEvents, seedUser } from '../../dev/seed/seedDatabase';
+import { seedBaby, seedEvents, seedMembership, seedUser } from '../../dev/seed/seedDatabase';
 import { TEST_PASSWORD } from '../../dev/seed/testLogins';
 import type { Baby } from '../../src/domain/baby/baby';
 import { createSleepContent, type EventContent } from '../../src/domain/events/event';
@@ -16,6 +16,9 @@ export const TODAY = getCalendarDate(Date.now(), 'UTC');
 
 export const getTimeToday = (time: string, dayOffset = 0) =>
   getInstant(addDays(TODAY, dayOffset), parseClockTime(time), 'UTC');
+
+/** A name of the maximum length. */
+export const LONG_NAME = 'Maximiliana Alexandrina Wolkenstein-Roux';
 
 export const createEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 
@@ -83,6 +86,12 @@ export async function seedFamily({
   return { owner, baby, now };
 }
 
+export async function seedMember(baby: Baby, displayName: string) {
+  const member = await seedUser({ email: createEmail(), displayName });
+  await seedMembership(baby, member);
+  return member;
+}
+
 /** Seeds a new owner and baby, signs in and waits for Today. */
 export async function openFamily(page: Page, options: FamilyOptions = {}) {
   const family = await seedFamily(options);
@@ -96,6 +105,11 @@ export const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
 
 export const pressTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+export async function openFromMore(page: Page, name: RegExp) {
+  await pressTab(page, 'More');
+  await pressButton(page, name);
+}
 
 /** Opens the date or time field whose label starts with `label`, and picks `value`. */
 export async function pickValue(page: Page, label: string, value: string) {

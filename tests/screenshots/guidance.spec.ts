@@ -24,7 +24,18 @@ test('guidance: newborn', async ({ page }) => {
   await openFamily(page, {
     ageWeeks: 6,
     now: getTimeToday('10:22'),
-    events: [createSleepToday('08:40', '09:50')],
+    events: [
+      createSleepToday('08:40', '09:50'),
+      { type: 'diaper', kind: 'both', time: getTimeToday('09:52'), note: null },
+      {
+        type: 'feeding',
+        kind: 'breastLeft',
+        time: getTimeToday('09:57'),
+        durationMin: 14,
+        amountMl: null,
+        note: null,
+      },
+    ],
   });
   await captureFullScreen(page, 'advice-before');
   await pressButton(page, /Watch for yawns/);

@@ -19,6 +19,7 @@ test('learn: articles', async ({ page }) => {
   await page.getByLabel('Search articles').fill('transi');
   await captureScreen(page, 'learn-search');
   await page.getByLabel('Search articles').fill('xylophone');
+  await expect(page.getByText('No article mentions that')).toBeVisible();
   await captureScreen(page, 'learn-search-empty');
 });
 

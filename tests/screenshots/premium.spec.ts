@@ -73,6 +73,8 @@ test('premium subscription', async ({ page }) => {
   await openFamily(page, { preview, now, baby: { premiumExpiresAt: getTimeToday('12:00', -1) } });
   await openFromMore(page, /^Premium/);
   await pressButton(page, /^Subscribe/);
+  await expect(page.getByText('Welcome to Premium')).toBeVisible();
+  await expect(page.getByText('Welcome to Premium')).toBeHidden();
   await captureState(page, 'active', 'Renews automatically on');
 
   await pressButton(page, 'Close');

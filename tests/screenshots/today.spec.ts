@@ -34,6 +34,7 @@ const STATES: Record<string, FamilyOptions> = {
   'nothing-logged': { baby: { name: LONG_NAME } },
   'unlogged-sleep': { now: getTimeToday('16:40'), events: morning },
   'forgotten-timer': { events: [createSleepContent(getTimeToday('14:00', -1), null)] },
+  'trial-ending': { events: morning, baby: { premiumExpiresAt: getTimeToday('12:00', 2) } },
   'time-zone': { sampleDays: 2, baby: { timeZone: 'Europe/Berlin' } },
 };
 

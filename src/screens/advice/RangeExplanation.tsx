@@ -9,10 +9,12 @@ import type { Advice } from '../../domain/schedule/advice';
 import { getMinutesBetween, type Interval } from '../../domain/time/duration';
 import { useBaby } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 function Calculation({ wake, range }: { wake: number; range: Interval }) {
   const { t } = useTranslation();
   const { formatTime, formatDuration } = useFormatters();
+  const isCompact = useIsCompactLayout();
   const steps = [
     { title: t('reason.lastWake'), time: wake, icon: 'white-balance-sunny', tone: 'notice' },
     { title: t('advice.why.start'), time: range.start, icon: 'timer-sand', tone: 'diaper' },
@@ -23,7 +25,7 @@ function Calculation({ wake, range }: { wake: number; range: Interval }) {
       {steps.map(({ title, time, icon, tone }) => (
         <ListRow
           key={icon}
-          leading={<IconTile icon={icon} tone={tone} />}
+          leading={!isCompact && <IconTile icon={icon} tone={tone} />}
           title={title}
           subtitle={
             time > wake
@@ -31,7 +33,7 @@ function Calculation({ wake, range }: { wake: number; range: Interval }) {
               : undefined
           }
           trailing={
-            <Text variant="subheading" isTabular>
+            <Text variant="subheading" isTabular maxFontSizeMultiplier={1.4}>
               {formatTime(time)}
             </Text>
           }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFeeding } from '../../../tests/support/careEvents';
 import { createBaby, createSleep } from '../../../tests/support/fixtures';
 import { advanceTo, pressButton, renderApp } from '../../../tests/support/renderApp';
 
@@ -48,4 +49,27 @@ it('gives an older baby on the free tier a next-sleep range', async () => {
   await renderAdvice('10:00', ['08:40', '09:50'], { ageWeeks: 20, premiumExpiresAt: null });
 
   expect(await screen.findByLabelText(/^Next sleep around, 11:30–12:10/)).toBeVisible();
+});
+
+describe('feeding guidance during a long newborn sleep', () => {
+  async function renderWithFeeding(feedingTime) {
+    await renderApp({
+      now: '05:00',
+      babies: [createBaby({ ageWeeks: 2 })],
+      events: [createSleep('00:00', null), createFeeding(feedingTime)],
+    });
+    await screen.findByText('Sleep, last 24 h');
+  }
+
+  it('appears 4 hours after the last feeding', async () => {
+    await renderWithFeeding('01:00');
+
+    expect(screen.getByText('It may be time for a feed')).toBeVisible();
+  });
+
+  it('is hidden after a more recent feeding', async () => {
+    await renderWithFeeding('01:01');
+
+    expect(screen.queryByText('It may be time for a feed')).toBeNull();
+  });
 });

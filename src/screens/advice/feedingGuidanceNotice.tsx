@@ -2,6 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EVENT_APPEARANCE } from '../../components/eventAppearance';
 import { NoticeCard } from '../../components/NoticeCard';
+import { hasRecentFeeding } from '../../domain/schedule/recentFeeding';
+import { selectFeedings } from '../../store/events/eventSelectors';
+import { selectNow } from '../../store/runtime/runtimeSlice';
 import { selectSchedule } from '../../store/schedule/scheduleSelectors';
 import { defineNotice } from '../today/notices/notice';
 
@@ -18,5 +21,7 @@ function FeedingGuidanceCard() {
 
 export const feedingGuidanceNotice = defineNotice((state, baby) => {
   const schedule = selectSchedule(state, baby);
-  return schedule.type === 'advice' && schedule.shouldShowFeedingGuidance ? schedule : null;
+  if (schedule.type !== 'advice' || !schedule.shouldShowFeedingGuidance) return null;
+  // A feeding can be logged while the sleep timer keeps running.
+  return hasRecentFeeding(selectFeedings(state, baby), selectNow(state)) ? null : schedule;
 }, FeedingGuidanceCard);

@@ -23,7 +23,7 @@ export function formatWakeWindow({ wakeWindowMin, wakeWindowMax }: AgeRule, t: T
       const minutes = totalMinutes % 60;
       return minutes === 0 ? hours : `${hours}\u00A0${String(minutes).padStart(2, '0')}`;
     })
-    .join('\u00A0–\u00A0');
+    .join('\u00A0– ');
 }
 
 export function formatStageFacts(rule: AgeRule, t: TFunction): StageFacts {

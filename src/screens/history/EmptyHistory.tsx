@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { EVENT_TYPE_APPEARANCE } from '../../components/eventAppearance';
 import { Column } from '../../components/Layout';
-import { Skeleton } from '../../components/Skeleton';
+import { ListSkeleton } from '../../components/ListSkeleton';
 import { FREE_HISTORY_DAYS, type HistoryFilter } from '../../domain/history/historyItems';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
@@ -23,7 +23,7 @@ export function EmptyHistory({ filter, onAdd }: { filter: HistoryFilter; onAdd: 
   switch (status) {
     case 'idle':
     case 'loading':
-      return <Skeleton heights={[48, 64, 64, 64, 64]} />;
+      return <ListSkeleton isTimeline rowCount={6} />;
     case 'offline':
       return (
         <EmptyState

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ListSkeleton } from '../../components/ListSkeleton';
 import { NoticeCard } from '../../components/NoticeCard';
 import { OfflineCard } from '../../components/OfflineCard';
-import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import type { HistoryFilter } from '../../domain/history/historyItems';
 import { spacing } from '../../theme/tokens';
@@ -16,7 +16,7 @@ export function HistoryEnd({ filter }: { filter: HistoryFilter }) {
   const { status, errorMessage, retryAction } = useOlderDays(filter);
   return (
     <View style={styles.container}>
-      {(status === 'idle' || status === 'loading') && <Skeleton heights={[64, 64, 64]} />}
+      {(status === 'idle' || status === 'loading') && <ListSkeleton isTimeline rowCount={2} />}
       {status === 'offline' && <OfflineCard message={t('history.offline')} />}
       {status === 'failed' && (
         <NoticeCard

@@ -9,7 +9,7 @@ import type { HistoryFilter, HistoryItem } from '../../domain/history/historyIte
 import { useBabySelector } from '../../hooks/useBaby';
 import { selectHistoryItems } from '../../store/history/historySelectors';
 import { useTheme } from '../../theme/theme';
-import { radii, sizes, spacing } from '../../theme/tokens';
+import { contentColumn, radii, spacing } from '../../theme/tokens';
 import { useLogSheet } from '../log/LogSheetProvider';
 import { DayHeader } from './DayHeader';
 import { EmptyHistory } from './EmptyHistory';
@@ -78,13 +78,7 @@ export function HistoryList({ filter }: { filter: HistoryFilter }) {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    paddingHorizontal: spacing.lg,
-  },
+  content: { ...contentColumn, flexGrow: 1 },
   aboveAddButton: { paddingBottom: ADD_BUTTON_SIZE + spacing.xxl },
   addButton: {
     position: 'absolute',

@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import type { DayInsights } from '../../domain/insights/dayInsights';
 import { getMean } from '../../domain/insights/insights';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { spacing } from '../../theme/tokens';
 import { formatStageFacts } from '../growth/stageFacts';
@@ -33,18 +34,19 @@ interface DayFigureProps {
 
 function DayFigure({ name, value, detail }: DayFigureProps) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const isCompact = useIsCompactLayout();
   return (
-    <Row accessible gap="sm" style={styles.figure}>
+    <Row accessible gap="sm" style={{ width: hasLargeText ? '100%' : '50%' }}>
       {!isCompact && <IconTile {...FIGURE_APPEARANCE[name]} size={32} />}
-      <Column>
+      <Column isFlexible>
         <Text variant="caption" color="textSecondary">
           {t(`insights.day.figure.${name}`)}
         </Text>
         {value === null ? (
           <Text color="textSecondary">{t('insights.figure.notLogged')}</Text>
         ) : (
-          <Row gap="xs" align="baseline">
+          <Row gap="xs">
             <Text variant="subheading">{value}</Text>
             {detail !== undefined && <Text color="textSecondary">({detail})</Text>}
           </Row>
@@ -79,5 +81,4 @@ export function DayFigures({ day }: { day: DayInsights }) {
 
 const styles = StyleSheet.create({
   figures: { rowGap: spacing.md, paddingVertical: spacing.xs },
-  figure: { minWidth: '50%' },
 });

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/screen/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Skeleton } from '../../components/Skeleton';
 import { MONTH_DAY_COUNT, WEEK_DAY_COUNT, type Insights } from '../../domain/insights/insights';
 import type { CalendarDate } from '../../domain/time/calendar';
 import { useBaby, useBabySelector } from '../../hooks/useBaby';
@@ -17,6 +16,7 @@ import { BabyTabHeader } from '../babySwitcher/BabyTabHeader';
 import { LockedState } from '../premium/LockedState';
 import { CareAverages, SleepAverages } from './AverageCards';
 import { DaySheet } from './DaySheet';
+import { InsightsSkeleton } from './InsightsSkeleton';
 import { PatternCard } from './PatternCard';
 import { TotalsCard } from './TotalsCard';
 import { useInsights } from './useInsights';
@@ -45,7 +45,7 @@ function PeriodInsights({ dayCount }: { dayCount: number }) {
   const insights = useInsights(dayCount);
   const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
 
-  if (isLoading) return <Skeleton heights={[300, 92, 92, 200]} />;
+  if (isLoading) return <InsightsSkeleton />;
   if (!insights) {
     const action = { label: t('insights.empty.action'), onPress: () => openTab('Today') };
     return isLogLoaded ? (

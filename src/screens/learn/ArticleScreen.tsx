@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/screen/Screen';
 import { StackHeader } from '../../components/screen/ScreenHeader';
-import { Skeleton } from '../../components/Skeleton';
+import { SkeletonBlock, SkeletonGroup } from '../../components/SkeletonParts';
 import { Text } from '../../components/Text';
 import type { Article } from '../../data/articles/catalog';
 import { findArticle } from '../../domain/articles/articles';
@@ -17,6 +17,18 @@ import { ArticleRow } from './ArticleRow';
 import { useMarkArticleRead } from './unreadArticle';
 import { useArticleBody } from './useArticleBodies';
 import { useIsArticleLocked } from './useIsArticleLocked';
+
+const SKELETON_LINE_WIDTHS = ['100%', '94%', '98%', '56%', '96%', '99%', '90%', '40%'] as const;
+
+function BodySkeleton() {
+  return (
+    <SkeletonGroup>
+      {SKELETON_LINE_WIDTHS.map((width) => (
+        <SkeletonBlock key={width} width={width} height={14} />
+      ))}
+    </SkeletonGroup>
+  );
+}
 
 function ArticleBody({ article, body }: { article: Article; body: string }) {
   const { t } = useTranslation();
@@ -65,11 +77,7 @@ function Reader({ article }: { article: Article }) {
   return (
     <>
       <ArticleHeader article={article} body={body} />
-      {body === undefined ? (
-        <Skeleton heights={[104, 180, 180]} />
-      ) : (
-        <Content article={article} body={body} />
-      )}
+      {body === undefined ? <BodySkeleton /> : <Content article={article} body={body} />}
     </>
   );
 }

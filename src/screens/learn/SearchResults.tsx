@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
+import { ListSkeleton } from '../../components/ListSkeleton';
 import { NoticeCard } from '../../components/NoticeCard';
-import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { ARTICLES } from '../../data/articles/catalog';
 import { buildSearchIndex, searchIndex } from '../../domain/articles/search';
@@ -29,7 +29,7 @@ export function SearchResults({ query, onClear }: { query: string; onClear: () =
   );
   const articleIds = searchIndex(index, query);
 
-  if (!bodies && !hasFailed && articleIds.length === 0) return <Skeleton heights={[64, 64, 64]} />;
+  if (!bodies && !hasFailed && articleIds.length === 0) return <ListSkeleton rowCount={3} />;
   return (
     <>
       {hasFailed && (

@@ -37,7 +37,7 @@ function WindowList({ rule }: { rule: AgeRule }) {
                   : t('learn.calculator.beforeNap', { number: napIndex + 1 })
               }
               trailing={
-                <Text variant="bodyStrong" color="primary">
+                <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.4}>
                   {formatDuration(getWakeWindowMinutes(rule, napIndex))}
                 </Text>
               }

@@ -5,14 +5,14 @@ import { Button } from '../../components/Button';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import type { IconTileProps } from '../../components/IconTile';
 import { Column } from '../../components/Layout';
+import { ListSkeleton } from '../../components/ListSkeleton';
 import { NoticeCard } from '../../components/NoticeCard';
 import { OfflineCard } from '../../components/OfflineCard';
-import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { getSavingPercent, PLANS, type Plan } from '../../domain/premium/plans';
 import type { IncompleteOutcome } from '../../services/billing/billingService';
 import { LegalLinks } from './LegalLinks';
-import { PLAN_OPTION_HEIGHT, PlanOption } from './PlanOption';
+import { PlanOption } from './PlanOption';
 import { useCheckout } from './useCheckout';
 import { useOffers } from './useOffers';
 
@@ -26,7 +26,7 @@ const APPEARANCE_BY_OUTCOME: Record<IncompleteOutcome, IconTileProps> = {
 function OffersPlaceholder({ isOnline, hasFailed, reloadOffers }: ReturnType<typeof useOffers>) {
   const { t } = useTranslation();
   if (!isOnline) return <OfflineCard message={t('premium.offers.offline')} />;
-  if (!hasFailed) return <Skeleton heights={PLANS.map(() => PLAN_OPTION_HEIGHT)} />;
+  if (!hasFailed) return <ListSkeleton rowCount={PLANS.length} />;
   return (
     <NoticeCard
       icon="store-off-outline"

@@ -12,8 +12,6 @@ import { selectLanguageTag } from '../../store/preferences/preferenceSelectors';
 import { useTheme } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
 
-export const PLAN_OPTION_HEIGHT = 64;
-
 interface PlanOptionProps {
   offer: Offer;
   savingPercent: number;
@@ -66,7 +64,7 @@ const styles = StyleSheet.create({
   option: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: PLAN_OPTION_HEIGHT,
+    minHeight: 64,
     paddingVertical: spacing.md,
     borderRadius: radii.button,
   },

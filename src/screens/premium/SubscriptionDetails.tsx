@@ -6,7 +6,6 @@ import { ListRow } from '../../components/ListRow';
 import { MONTH_COUNT_BY_PLAN } from '../../domain/premium/plans';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectEntitlement } from '../../store/premium/premiumSelectors';
-import { LegalLinks } from './LegalLinks';
 import { useManageSubscription } from './useManageSubscription';
 
 export function SubscriptionDetails() {
@@ -24,7 +23,6 @@ export function SubscriptionDetails() {
         <ListRow title={t('premium.billedBy')} value={t(`premium.store.${store}`)} />
       </ListGroup>
       <Button {...manageAction} icon="open-in-new" />
-      <LegalLinks />
     </>
   );
 }

@@ -1,5 +1,4 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { usePreventRemove } from '@react-navigation/native';
 import { pick } from 'es-toolkit/object';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +7,9 @@ import { Keyboard } from 'react-native';
 import { useToast } from '../../components/overlays/ToastProvider';
 import { createBabyEditSchema, type BabyInput } from '../../domain/baby/babySchema';
 import { useBaby } from '../../hooks/useBaby';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useRequest } from '../../hooks/useRequest';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { useAppNavigation } from '../../navigation/routes';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { updateBaby } from '../../store/babies/babyThunks';
 import { selectNow } from '../../store/runtime/runtimeSlice';
 
@@ -21,10 +19,8 @@ const EDITED_FIELDS = ['name', 'birthDate', 'dueDate', 'wakeTime', 'bedWindowSta
 export function useBabyProfileForm() {
   const { t } = useTranslation();
   const { runRequest, isPending, errorMessage } = useRequest();
-  const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const confirmDiscard = useDiscardConfirmation();
   const baby = useBaby();
   const now = useAppSelector(selectNow);
   const { control, handleSubmit, reset, formState } = useForm<BabyInput>({
@@ -35,9 +31,7 @@ export function useBabyProfileForm() {
   const isDirty = Object.keys(formState.dirtyFields).length > 0;
   const hasFieldErrors = Object.keys(formState.errors).length > 0;
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
+  useUnsavedChangesGuard(isDirty);
 
   const submitForm = handleSubmit(async (values) => {
     Keyboard.dismiss();

@@ -68,13 +68,14 @@ export function InviteCard({ invite }: { invite: Invite }) {
 
   return (
     <Card>
-      <Row canWrap justify="space-between" style={styles.header}>
+      <Row canWrap justify="space-between" gap="sm">
         <Text variant="subheading">{t('sharing.invite.title')}</Text>
         <Button
           label={t('sharing.revokeCode.label')}
           variant="destructiveText"
           isLoading={revokeRequest.isPending}
           onPress={revokeCode}
+          style={styles.revokeButton}
         />
       </Row>
       <CodeTiles code={code} />
@@ -93,7 +94,7 @@ export function InviteCard({ invite }: { invite: Invite }) {
 }
 
 const styles = StyleSheet.create({
-  header: { marginVertical: -spacing.md },
+  revokeButton: { marginVertical: -spacing.md, marginHorizontal: -spacing.xs },
   tiles: { gap: spacing.xs + spacing.xxs },
   tile: { height: 56, borderRadius: radii.tile },
 });

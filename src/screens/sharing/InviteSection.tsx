@@ -4,9 +4,9 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { ErrorMessage } from '../../components/ErrorMessage';
+import { ListSkeleton } from '../../components/ListSkeleton';
 import { NoticeCard } from '../../components/NoticeCard';
 import { OfflineCard } from '../../components/OfflineCard';
-import { Skeleton } from '../../components/Skeleton';
 import { MAX_MEMBER_COUNT } from '../../domain/baby/baby';
 import { INVITE_VALIDITY_DAYS, type Invite } from '../../domain/sharing/invite';
 import { useBaby, useBabySelector } from '../../hooks/useBaby';
@@ -88,7 +88,7 @@ export function InviteSection() {
       />
     );
   }
-  if (!invites) return <Skeleton heights={[156]} />;
+  if (!invites) return <ListSkeleton rowCount={1} />;
   return (
     <>
       {invites.map((invite) => (

@@ -7,8 +7,8 @@ import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { ListSkeleton } from '../../components/ListSkeleton';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { MAX_MEMBER_COUNT, type Membership } from '../../domain/baby/baby';
 import { sortMembers } from '../../domain/sharing/members';
@@ -18,7 +18,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOwner, selectMembers } from '../../store/babies/babySelectors';
-import { selectUserId } from '../../store/runtime/runtimeSlice';
+import { selectIsOnline, selectUserId } from '../../store/runtime/runtimeSlice';
 import type { Tone } from '../../theme/colors';
 import { MemberSheet } from './MemberSheet';
 
@@ -54,10 +54,11 @@ function MemberRow({ member, tone, onManage }: MemberRowProps) {
 export function MemberList() {
   const { t } = useTranslation();
   const members = sortMembers(useBabySelector(selectMembers));
+  const isOnline = useAppSelector(selectIsOnline);
   const [selectedUserId, setSelectedUserId] = useState<string | null>(null);
   const selectedMember = members.find((member) => member.userId === selectedUserId);
 
-  if (members.length === 0) return <Skeleton heights={[144]} />;
+  if (members.length === 0) return isOnline && <ListSkeleton rowCount={2} />;
   return (
     <>
       <SectionHeader

@@ -26,10 +26,10 @@ export function AmountHero({ amount }: { amount: SleepAmount }) {
     <Row key={kind} accessible gap="sm" align="stretch">
       <View style={[styles.swatch, { backgroundColor: colors[DIAL_COLORS[kind]] }]} />
       <Column>
-        <Text variant="caption" color="onSkySecondary">
+        <Text variant="caption" color="onSkySecondary" maxFontSizeMultiplier={1.4}>
           {t(`sleepAmount.part.${kind}`)}
         </Text>
-        <Text variant="subheading" color="onSky">
+        <Text variant="subheading" color="onSky" maxFontSizeMultiplier={1.4}>
           {formatDuration(minutes)}
         </Text>
       </Column>

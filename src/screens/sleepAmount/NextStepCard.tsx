@@ -57,7 +57,7 @@ function useStepActions(step: NextStep): Action[] | undefined {
   switch (step.type) {
     case 'endTimer': {
       const editSleep = () => openLogSheet({ type: 'sleep', event: forgottenSleep });
-      return [{ label: t('today.notice.forgottenTimer.action'), onPress: editSleep }];
+      return [{ label: t('today.toggle.setEnd'), onPress: editSleep }];
     }
     case 'addNight': {
       const addNight = () => openLogSheet({ type: 'sleep', initialTimes: suggestLastNight(input, schedule) });

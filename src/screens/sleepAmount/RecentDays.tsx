@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -17,9 +17,13 @@ import { FIXED_LAYOUT_FONT_SCALE } from '../../theme/tokens';
 import { STATUS_APPEARANCE } from './statusAppearance';
 import { TargetTrack } from './TargetBar';
 
+const WEEKDAY_WIDTH = 36;
+const TOTAL_WIDTH = 98;
+
 function DayRow({ day: { date, totalMinutes, rule, status } }: { day: CalendarDay }) {
   const { t } = useTranslation();
   const { formatDate, formatDuration } = useFormatters();
+  const fontScale = Math.min(useWindowDimensions().fontScale, FIXED_LAYOUT_FONT_SCALE);
   const { icon, tone } = STATUS_APPEARANCE[status];
   const isComplete = status !== 'incomplete';
   const hasSleep = totalMinutes > 0;
@@ -30,7 +34,12 @@ function DayRow({ day: { date, totalMinutes, rule, status } }: { day: CalendarDa
 
   return (
     <Row accessible role="img" aria-label={`${formatDate(date, 'long')}, ${summary}`} gap="xs">
-      <Text {...textProps} variant="caption" color="textSecondary" style={styles.weekday}>
+      <Text
+        {...textProps}
+        variant="caption"
+        color="textSecondary"
+        style={{ width: WEEKDAY_WIDTH * fontScale }}
+      >
         {formatDate(date, 'weekday')}
       </Text>
       <Column isFlexible>
@@ -40,7 +49,7 @@ function DayRow({ day: { date, totalMinutes, rule, status } }: { day: CalendarDa
           color={isComplete ? 'primary' : 'borderStrong'}
         />
       </Column>
-      <Row gap="xs" justify="flex-end" style={styles.total}>
+      <Row gap="xs" justify="flex-end" style={{ width: TOTAL_WIDTH * fontScale }}>
         <Text {...textProps} variant="captionStrong" color={isComplete ? 'text' : 'textSecondary'}>
           {hasSleep ? total : '–'}
         </Text>
@@ -88,9 +97,4 @@ export const RecentDays = memo(function RecentDays() {
       </Card>
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  weekday: { width: 36 },
-  total: { width: 98 },
 });

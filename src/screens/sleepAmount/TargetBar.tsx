@@ -57,6 +57,7 @@ export function TargetBar({ totalMinutes, rule }: TargetBarProps) {
         variant="caption"
         color="textSecondary"
         align="center"
+        maxFontSizeMultiplier={1.4}
         style={{ marginLeft: toPercentage(min - SCALE_MARGIN_HOURS, rule) }}
       >
         {t('sleepAmount.target', { min, max })}

@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { Badge } from '../../components/Badge';
 import { ErrorMessage } from '../../components/ErrorMessage';
 import { IconButton } from '../../components/IconButton';
+import { ListSkeleton } from '../../components/ListSkeleton';
 import { NoticeCard } from '../../components/NoticeCard';
 import { Screen } from '../../components/screen/Screen';
 import { StackHeader } from '../../components/screen/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton } from '../../components/Skeleton';
 import { estimateDay } from '../../domain/upcoming/upcomingDay';
 import { useBaby, useBabySelector } from '../../hooks/useBaby';
 import { useIsLogLoading } from '../../hooks/useIsLogLoading';
@@ -41,7 +41,7 @@ function UpcomingDays() {
   if (isLoading || !day) {
     return (
       <Screen header={<StackHeader title={t('upcoming.title')} />}>
-        <Skeleton heights={[64, 56, 72, 72, 72]} />
+        <ListSkeleton isTimeline rowCount={5} />
       </Screen>
     );
   }

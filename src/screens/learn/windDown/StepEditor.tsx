@@ -90,6 +90,13 @@ export function StepEditor({ steps }: { steps: WindDownStep[] }) {
     label: t('learn.windDown.addStep'),
     onPress: () => setEditedStep({ id: device.createId(), name: '' }),
   };
+  const restoreButton = (
+    <Button
+      variant="text"
+      label={t('learn.windDown.restore')}
+      onPress={() => saveStepsWithUndo(SUGGESTED_STEPS, t('learn.windDown.restored'))}
+    />
+  );
 
   return (
     <>
@@ -99,7 +106,9 @@ export function StepEditor({ steps }: { steps: WindDownStep[] }) {
           title={t('learn.windDown.emptyTitle')}
           message={t('learn.windDown.empty')}
           action={addAction}
-        />
+        >
+          {restoreButton}
+        </EmptyState>
       ) : (
         <>
           <Text color="textSecondary">{t('learn.windDown.editHint', { max: MAX_STEP_COUNT })}</Text>
@@ -116,13 +125,9 @@ export function StepEditor({ steps }: { steps: WindDownStep[] }) {
             ))}
           </ListGroup>
           <Button {...addAction} variant="secondary" icon="plus" isDisabled={isFull} />
+          {restoreButton}
         </>
       )}
-      <Button
-        variant="text"
-        label={t('learn.windDown.restore')}
-        onPress={() => saveStepsWithUndo(SUGGESTED_STEPS, t('learn.windDown.restored'))}
-      />
       {editedStep && (
         <StepSheet
           initialName={getStepName(t, editedStep)}

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
-import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { use, useDeferredValue, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,6 +36,9 @@ export function Screen({
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const { scrollViewRef, scrollToFocusedInput } = useScrollToFocusedInput<ScrollViewInstance>();
   const [footerHeight, setFooterHeight] = useState(0);
+  // The frame answers the navigation first, and the content follows in a background render.
+  const isContentMounted = useDeferredValue(true, false);
+  const content = isContentMounted && children;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
@@ -52,11 +55,11 @@ export function Screen({
         >
           {banner}
           <View style={[styles.content, { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) }]}>
-            {children}
+            {content}
           </View>
         </ScrollView>
       ) : (
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.fill}>{content}</View>
       )}
       {footer && (
         <ScreenFooter bottomInset={bottomInset} onHeightChange={setFooterHeight}>

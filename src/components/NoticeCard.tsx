@@ -92,7 +92,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
+    marginVertical: -spacing.xs,
+    paddingVertical: spacing.xs,
   },
-  dismiss: { marginLeft: -spacing.sm, marginRight: -spacing.md },
+  dismiss: { marginVertical: -spacing.xs, marginLeft: -spacing.sm, marginRight: -spacing.md },
   action: { flexGrow: 1 },
 });

@@ -1,16 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTheme } from '../theme/theme';
 import { radii } from '../theme/tokens';
-import { Column } from './Layout';
+import { SkeletonGroup } from './SkeletonParts';
 
 /** A loading state: one placeholder block for each entry of `heights`. */
 export function Skeleton({ heights }: { heights: readonly number[] }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')} gap="md">
+    <SkeletonGroup>
       {heights.map((height, index) => (
         <View
           key={index}
@@ -22,6 +20,6 @@ export function Skeleton({ heights }: { heights: readonly number[] }) {
           }}
         />
       ))}
-    </Column>
+    </SkeletonGroup>
   );
 }

@@ -50,6 +50,24 @@ it('starts no second trial with a second baby', async () => {
   expect(second.premiumExpiresAt).toBe(first.premiumExpiresAt);
 });
 
+it('covers a subscriber’s first baby until 3 days after the renewal date', async () => {
+  const { babies, user } = await createSignedInClient();
+  await getEntitlements()
+    .doc(user.id)
+    .set({
+      userId: user.id,
+      status: 'active',
+      plan: 'm12',
+      trialEndsAt: null,
+      expiresAt: Date.parse('2045-04-01'),
+      renewalStatus: 'on',
+    });
+
+  const baby = await babies.createBaby(input, 'request-1');
+
+  expect(baby.premiumExpiresAt).toBe(Date.parse('2045-04-04'));
+});
+
 it('creates one baby for a retried request', async () => {
   const { babies, user } = await createSignedInClient();
 

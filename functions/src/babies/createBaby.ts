@@ -12,10 +12,11 @@ function applyTrial(current: Entitlement | undefined, { userId, now }: CallConte
   if (current?.trialEndsAt) return current;
   return {
     userId,
+    plan: null,
+    expiresAt: null,
+    ...current,
     status: current?.status === 'active' ? 'active' : 'trial',
-    plan: current?.plan ?? null,
     trialEndsAt: now + TRIAL_DAYS * DAY_MS,
-    expiresAt: current?.expiresAt ?? null,
   };
 }
 
@@ -42,7 +43,7 @@ export const createBaby = defineCallable(createBabyInputSchema, (input, context)
 
     transaction.create(babyReference, baby);
     transaction.create(getMembershipReference(baby.id, userId), membership);
-    transaction.set(entitlementReference, entitlement, { merge: true });
+    transaction.set(entitlementReference, entitlement);
     return baby;
   }),
 );

@@ -16,12 +16,13 @@ export function createNativeFirebaseClient(options: FirebaseOptions): FirebaseCl
 
 /** Creates every phone service except billing and push, which need a store build. */
 export function createNativeServices(client: FirebaseClient): Omit<Services, 'billing' | 'push'> {
+  const firebaseServices = createFirebaseServices(client);
   return {
-    ...createFirebaseServices(client),
+    ...firebaseServices,
     clock: { getNow: Date.now },
     device: expoDeviceService,
     network: netInfoNetworkService,
-    files: createExpoFileService(),
+    files: createExpoFileService(firebaseServices.auth),
     notifications: createExpoNotificationService(),
     storage: AsyncStorage,
   };

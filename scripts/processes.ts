@@ -1,7 +1,7 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 
-/** Keeps the Expo, Firebase and Google tools from contacting any outside host. */
+/** Turns off the telemetry, update checks and metadata probe of the Expo, Firebase and Google tools. */
 export const OFFLINE_ENVIRONMENT = {
   METADATA_SERVER_DETECTION: 'none',
   EXPO_OFFLINE: '1',

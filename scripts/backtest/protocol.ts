@@ -21,7 +21,7 @@ const INITIAL_SETTINGS: ScheduleSettings = {
 const UNSCORED_DAYS = 7;
 const MIN_GAP_MINUTES = 30;
 
-export interface Sample {
+interface Sample {
   wake: number;
   ageWeeks: number;
   loggedStart: number;

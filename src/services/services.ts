@@ -12,7 +12,7 @@ import type { ProfileService } from './profile/profileService';
 import type { PushService } from './push/pushService';
 import type { SharingService } from './sharing/sharingService';
 
-export interface Clock {
+interface Clock {
   getNow(): number;
 }
 

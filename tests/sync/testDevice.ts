@@ -29,7 +29,7 @@ export interface Backend {
   advanceTime(durationMs: number): Promise<void>;
 }
 
-export interface DeviceOptions {
+interface DeviceOptions {
   clockOffsetMs?: number;
   createId?: () => string;
 }

@@ -15,7 +15,7 @@ import type { Subscription } from '../../../src/domain/premium/entitlement';
 import { findPlan } from '../../../src/domain/premium/plans';
 import { STORE_TIMEOUT_MS, throwStoreUnavailable, type StoreClient } from './storeClient';
 
-export interface AppStoreSettings {
+interface AppStoreSettings {
   bundleId: string;
   appAppleId: number;
   issuerId: string;

@@ -5,7 +5,7 @@ import type { RenewalStatus } from '../../../src/domain/premium/entitlement';
 import { findPlan } from '../../../src/domain/premium/plans';
 import { STORE_TIMEOUT_MS, throwStoreUnavailable, type StoreClient } from './storeClient';
 
-export interface PlayStoreSettings {
+interface PlayStoreSettings {
   packageName: string;
   rootUrl: string;
   auth: androidpublisher_v3.Options['auth'];

@@ -13,7 +13,7 @@ import type { BabyEvent, EventType } from '../../../src/domain/events/event';
 import type { Entitlement } from '../../../src/domain/premium/entitlement';
 import type { Invite } from '../../../src/domain/sharing/invite';
 
-export type RevisionDocument = BabyEvent & { syncedAt: Timestamp };
+type RevisionDocument = BabyEvent & { syncedAt: Timestamp };
 
 /** Initializes on first use, because the Firebase CLI loads this module without credentials. */
 export function getAdminApp(): App {

@@ -2,7 +2,7 @@ import type { Entitlement } from '../../domain/premium/entitlement';
 import type { Offer, Plan } from '../../domain/premium/plans';
 import type { Observer, Unsubscribe } from '../subscription';
 
-export interface EntitlementCheck {
+interface EntitlementCheck {
   entitlement: Entitlement;
   serverTime: number;
 }

@@ -9,7 +9,7 @@ export interface RevisionBatch {
 }
 
 /** `cursor` is for `subscribeToChanges`, and `importCursor` for `subscribeToImports`. */
-export interface InitialBatch extends RevisionBatch {
+interface InitialBatch extends RevisionBatch {
   importCursor: number;
 }
 

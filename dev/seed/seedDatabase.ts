@@ -9,12 +9,12 @@ import {
   getBabies,
   getDatabase,
   getEntitlements,
-  getMemberships,
   getRevisions,
   getUsers,
 } from '../../functions/src/common/database';
+import { getMembershipReference } from '../../functions/src/common/membership';
 import { DEFAULT_USER_SETTINGS, type SessionUser } from '../../src/domain/account/user';
-import { DEFAULT_DAY_SETTINGS, getMembershipId, type Baby } from '../../src/domain/baby/baby';
+import { DEFAULT_DAY_SETTINGS, type Baby } from '../../src/domain/baby/baby';
 import { getEventTime, type EventContent } from '../../src/domain/events/event';
 import { createRevision, getRevisionDocumentId } from '../../src/domain/events/revision';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time/duration';
@@ -23,7 +23,13 @@ import { TEST_PASSWORD } from './testLogins';
 const BATCH_SIZE = 400;
 const REMAINING_TRIAL_DAYS = 12;
 
-export async function seedUser({ email, displayName }: Omit<SessionUser, 'id'>): Promise<SessionUser> {
+export async function seedUser({
+  displayName,
+  email = `${randomUUID()}@example.com`,
+}: {
+  displayName: string;
+  email?: string;
+}): Promise<SessionUser> {
   if (!process.env.FIREBASE_AUTH_EMULATOR_HOST)
     throw new Error('FIREBASE_AUTH_EMULATOR_HOST must be set to seed');
   const { uid } = await getAuth(getAdminApp()).createUser({ email, displayName, password: TEST_PASSWORD });
@@ -36,9 +42,13 @@ export async function seedUser({ email, displayName }: Omit<SessionUser, 'id'>):
 
 export async function seedMembership(baby: Baby, { id: userId, displayName }: SessionUser): Promise<void> {
   const role = userId === baby.ownerId ? 'owner' : 'member';
-  await getMemberships()
-    .doc(getMembershipId(baby.id, userId))
-    .set({ babyId: baby.id, userId, role, displayName, joinedAt: baby.createdAt });
+  await getMembershipReference(baby.id, userId).set({
+    babyId: baby.id,
+    userId,
+    role,
+    displayName,
+    joinedAt: baby.createdAt,
+  });
 }
 
 /** Adds a baby, and gives `owner` a trial that ends at the baby's `premiumExpiresAt`. */

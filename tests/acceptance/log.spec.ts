@@ -1,15 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { seedMembership, seedUser } from '../../dev/seed/seedDatabase';
-import {
-  createEmail,
-  getTimeToday,
-  openApp,
-  openFamily,
-  pressButton,
-  pressTab,
-  signIn,
-} from '../support/browser';
+import { getTimeToday, openApp, openFamily, pressButton, pressTab, signIn } from '../support/browser';
 
 const EMPTY_MESSAGE = 'Nothing logged yet — start with the big button on Today.';
 
@@ -37,7 +29,7 @@ test('a bottle logged offline reaches a second member within 30 s of reconnectin
   browser,
 }) => {
   const { baby } = await openFamily(page);
-  const member = await seedUser({ email: createEmail(), displayName: 'Sam' });
+  const member = await seedUser({ displayName: 'Sam' });
   await seedMembership(baby, member);
   const memberContext = await browser.newContext();
   const memberPage = await memberContext.newPage();

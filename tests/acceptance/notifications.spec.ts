@@ -4,7 +4,7 @@ import { seedEvents, seedMembership, seedUser } from '../../dev/seed/seedDatabas
 import { getCollection } from '../../functions/src/common/database';
 import { createSleepContent } from '../../src/domain/events/event';
 import { getDevicesPath } from '../../src/domain/push/device';
-import { createEmail, openFamily, pressButton, pressTab } from '../support/browser';
+import { openFamily, pressButton, pressTab } from '../support/browser';
 
 test('Settings explains how to enable denied notifications', async ({ page }) => {
   await openFamily(page, { preview: { notificationPermission: 'denied' } });
@@ -18,7 +18,7 @@ test('Settings explains how to enable denied notifications', async ({ page }) =>
 
 test('a sleep started by another caregiver arrives through FakePush', async ({ page }) => {
   const { owner, baby } = await openFamily(page, { now: Date.now() });
-  const member = await seedUser({ email: createEmail(), displayName: 'Sam' });
+  const member = await seedUser({ displayName: 'Sam' });
   await seedMembership(baby, member);
   await expect.poll(async () => (await getCollection(getDevicesPath(owner.id)).get()).size).toBe(1);
   const delivery = page.waitForEvent('console', {

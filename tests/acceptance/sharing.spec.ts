@@ -3,7 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { seedUser } from '../../dev/seed/seedDatabase';
 import { TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { getUsers } from '../../functions/src/common/database';
-import { createEmail, openApp, openFamily, pressButton, pressTab, signIn } from '../support/browser';
+import { openApp, openFamily, pressButton, pressTab, signIn } from '../support/browser';
 
 async function submitCode(page: Page, code: string) {
   await pressButton(page, 'Join with code');
@@ -18,7 +18,7 @@ test('an invite code lets a second account see the baby, and works only once', a
   await pressButton(page, 'Invite');
   const code = (await page.getByRole('img', { name: /^(\w ){5}\w$/ }).textContent()) ?? '';
 
-  const guest = await seedUser({ email: createEmail(), displayName: 'Sam' });
+  const guest = await seedUser({ displayName: 'Sam' });
   const guestContext = await browser.newContext();
   const guestPage = await guestContext.newPage();
   await openApp(guestPage);

@@ -4,7 +4,8 @@ import { seedBaby } from '../../dev/seed/seedDatabase';
 import { getBabies, getInvites } from '../../functions/src/common/database';
 import { getMembershipReference } from '../../functions/src/common/membership';
 import { closeEmulatorClients } from '../support/emulatorClient';
-import { createOwnerAndBaby, createSharedBaby, readRoles, waitForDocument } from '../support/emulatorFamily';
+import { createOwnerAndBaby, createSharedBaby, readRoles } from '../support/emulatorFamily';
+import { waitUntil } from '../support/waitUntil';
 
 const readBaby = async (baby) => (await getBabies().doc(baby.id).get()).data();
 
@@ -106,9 +107,8 @@ it('copies a changed display name to the membership', async () => {
 
   await owner.profile.updateSettings(owner.user.id, { displayName: 'Alexandra' });
 
-  const membership = await waitForDocument(
-    getMembershipReference(baby.id, owner.user.id),
-    (data) => data?.displayName !== owner.user.displayName,
+  const reference = getMembershipReference(baby.id, owner.user.id);
+  await waitUntil(async () =>
+    expect((await reference.get()).data()).toMatchObject({ displayName: 'Alexandra' }),
   );
-  expect(membership?.displayName).toBe('Alexandra');
 });

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { seedBaby, seedMembership, seedUser } from '../../dev/seed/seedDatabase';
-import { getCollection, getMemberships, getRevisions, getUsers } from '../../functions/src/common/database';
+import { getCollection, getRevisions, getUsers } from '../../functions/src/common/database';
+import { getMembershipReference } from '../../functions/src/common/membership';
 import { announceSleep } from '../../functions/src/push/sleepTrigger';
-import { getMembershipId } from '../../src/domain/baby/baby';
 import { getRevisionDocumentId } from '../../src/domain/events/revision';
 import { getDevicesPath } from '../../src/domain/push/device';
 import { createDeviceRegistry } from '../../src/services/push/deviceRegistry';
@@ -22,7 +22,7 @@ const readTokens = async (user) =>
 
 /** The token of each caregiver's device is their user id. */
 async function seedCaregiver(displayName) {
-  const user = await seedUser({ email: `${randomUUID()}@example.com`, displayName });
+  const user = await seedUser({ displayName });
   await addDevice(user, user.id);
   return user;
 }
@@ -123,10 +123,7 @@ describe('deduplication', () => {
 it.each([
   ['the sleep has been deleted', ({ started }) => storeRevision({ ...started, deleted: true })],
   ['the recipient turned push off', ({ sam }) => getUsers().doc(sam.id).update({ pushEnabled: false })],
-  [
-    'the recipient was revoked',
-    ({ baby, sam }) => getMemberships().doc(getMembershipId(baby.id, sam.id)).delete(),
-  ],
+  ['the recipient was revoked', ({ baby, sam }) => getMembershipReference(baby.id, sam.id).delete()],
 ])('sends nothing when %s', async (_name, prepareFamily) => {
   const family = await createFamily();
   await prepareFamily(family);

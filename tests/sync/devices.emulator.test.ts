@@ -3,7 +3,8 @@ import { HOUR_MS } from '../../src/domain/time/duration';
 import { selectRunningSleep, selectSleepEvents } from '../../src/store/events/eventSelectors';
 import { toggleSleep } from '../../src/store/events/sleepThunks';
 import { closeEmulatorClients } from '../support/emulatorClient';
-import { createEmulatorBackend, waitUntil } from './emulatorBackend';
+import { waitUntil } from '../support/waitUntil';
+import { createEmulatorBackend } from './emulatorBackend';
 import { createTestDevice } from './testDevice';
 
 afterAll(closeEmulatorClients);

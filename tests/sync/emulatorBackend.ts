@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { disableNetwork, terminate } from 'firebase/firestore';
@@ -36,8 +35,8 @@ async function connectToEmulators(user: SessionUser): Promise<Connection> {
 
 /** Seeds a new family on the emulators, which run the real rules and triggers. */
 export async function createEmulatorBackend(): Promise<Backend> {
-  const owner = await seedUser({ email: `${randomUUID()}@example.com`, displayName: 'Alex' });
-  const member = await seedUser({ email: `${randomUUID()}@example.com`, displayName: 'Sam' });
+  const owner = await seedUser({ displayName: 'Alex' });
+  const member = await seedUser({ displayName: 'Sam' });
   const birthDate = addDays(getCalendarDate(Date.now(), 'UTC'), -140);
   const baby = await seedBaby(owner, { name: 'Mila', birthDate });
   await seedMembership(baby, member);
@@ -51,19 +50,4 @@ export async function createEmulatorBackend(): Promise<Backend> {
   return { baby, owner, member, readRevisions, connect: connectToEmulators, advanceTime: delay };
 }
 
-/** Repeats `assertCondition` until it stops throwing, and rethrows its last error after `timeoutMs`. */
-export async function waitUntil(
-  assertCondition: () => unknown,
-  { timeoutMs = 60_000, intervalMs = 100 } = {},
-): Promise<void> {
-  const deadline = Date.now() + timeoutMs;
-  for (;;) {
-    try {
-      await assertCondition();
-      return;
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-      await delay(intervalMs);
-    }
-  }
-}
+export { waitUntil } from '../support/waitUntil';

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { closeEmulatorClients } from '../support/emulatorClient';
-import { createEmulatorBackend, waitUntil } from './emulatorBackend';
+import { waitUntil } from '../support/waitUntil';
+import { createEmulatorBackend } from './emulatorBackend';
 import { expectConvergence } from './expectConvergence';
 import { runSchedule, scheduleArbitrary } from './faultSchedule';
 

@@ -5,7 +5,8 @@ import { disableNetwork, setLogLevel } from 'firebase/firestore';
 import { compactEvent } from '../../functions/src/events/removeSupersededRevisions';
 import { closeEmulatorClients, createSignedInClient } from '../support/emulatorClient';
 import { createEvent } from '../support/fixtures';
-import { createEmulatorBackend, waitUntil } from './emulatorBackend';
+import { waitUntil } from '../support/waitUntil';
+import { createEmulatorBackend } from './emulatorBackend';
 
 /** How long a test waits to conclude that the SDK reports nothing. */
 const SILENCE_MS = 500;

@@ -1,5 +1,5 @@
-import errors from '../../src/i18n/en/errors.json';
-import { toAppError } from '../../src/services/firebase/firebaseErrors';
+import errors from '../../i18n/en/errors.json';
+import { toAppError } from './firebaseErrors';
 
 it('explains production Auth’s invalid-credential as a wrong password or address', () => {
   const { code } = toAppError({ code: 'auth/invalid-credential' });

@@ -1,7 +1,14 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { seedMembership, seedUser } from '../../dev/seed/seedDatabase';
-import { getTimeToday, openApp, openFamily, pressButton, pressTab, signIn } from '../support/browser';
+import {
+  getTimeToday,
+  openApp,
+  openFamily,
+  pressButton,
+  pressTab,
+  seedMember,
+  signIn,
+} from '../support/browser';
 
 const EMPTY_MESSAGE = 'Nothing logged yet — start with the big button on Today.';
 
@@ -29,8 +36,7 @@ test('a bottle logged offline reaches a second member within 30 s of reconnectin
   browser,
 }) => {
   const { baby } = await openFamily(page);
-  const member = await seedUser({ displayName: 'Sam' });
-  await seedMembership(baby, member);
+  const member = await seedMember(baby, 'Sam');
   const memberContext = await browser.newContext();
   const memberPage = await memberContext.newPage();
   await openApp(memberPage);

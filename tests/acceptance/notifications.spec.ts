@@ -1,16 +1,15 @@
 import { expect, test } from '@playwright/test';
 
-import { seedEvents, seedMembership, seedUser } from '../../dev/seed/seedDatabase';
+import { seedEvents } from '../../dev/seed/seedDatabase';
 import { getCollection } from '../../functions/src/common/database';
 import { createSleepContent } from '../../src/domain/events/event';
 import { getDevicesPath } from '../../src/domain/push/device';
-import { openFamily, pressButton, pressTab } from '../support/browser';
+import { openFamily, openFromMore, seedMember } from '../support/browser';
 
 test('Settings explains how to enable denied notifications', async ({ page }) => {
   await openFamily(page, { preview: { notificationPermission: 'denied' } });
 
-  await pressTab(page, 'More');
-  await pressButton(page, /^Settings/);
+  await openFromMore(page, /^Settings/);
 
   await expect(page.getByText(/open Naptide in your phone’s settings, choose Notifications/)).toBeVisible();
   expect(await page.pageErrors()).toEqual([]);
@@ -18,8 +17,7 @@ test('Settings explains how to enable denied notifications', async ({ page }) =>
 
 test('a sleep started by another caregiver arrives through FakePush', async ({ page }) => {
   const { owner, baby } = await openFamily(page, { now: Date.now() });
-  const member = await seedUser({ displayName: 'Sam' });
-  await seedMembership(baby, member);
+  const member = await seedMember(baby, 'Sam');
   await expect.poll(async () => (await getCollection(getDevicesPath(owner.id)).get()).size).toBe(1);
   const delivery = page.waitForEvent('console', {
     predicate: (message) => message.text().startsWith('Push:'),

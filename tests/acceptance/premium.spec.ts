@@ -2,14 +2,9 @@ import { expect, test, type Page } from '@playwright/test';
 import { DateTime } from 'luxon';
 
 import { getEntitlements } from '../../functions/src/common/database';
-import { getTimeToday, openFamily, pressButton, pressTab, setAppTime } from '../support/browser';
+import { getTimeToday, openFamily, openFromMore, pressButton, setAppTime } from '../support/browser';
 
 const getPremiumHeading = (page: Page) => page.getByRole('heading', { name: 'Naptide Premium' });
-
-async function openFromMore(page: Page, rowName: RegExp) {
-  await pressTab(page, 'More');
-  await pressButton(page, rowName);
-}
 
 test('on day 31 of the trial, Upcoming shows the Premium screen', async ({ page }) => {
   await openFamily(page, { baby: { premiumExpiresAt: getTimeToday('12:48', 30) } });

@@ -3,7 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { seedUser } from '../../dev/seed/seedDatabase';
 import { TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { getUsers } from '../../functions/src/common/database';
-import { openApp, openFamily, pressButton, pressTab, signIn } from '../support/browser';
+import { openApp, openFamily, openFromMore, pressButton, signIn } from '../support/browser';
 
 async function submitCode(page: Page, code: string) {
   await pressButton(page, 'Join with code');
@@ -13,8 +13,7 @@ async function submitCode(page: Page, code: string) {
 
 test('an invite code lets a second account see the baby, and works only once', async ({ page, browser }) => {
   await openFamily(page);
-  await pressTab(page, 'More');
-  await pressButton(page, /^Sharing/);
+  await openFromMore(page, /^Sharing/);
   await pressButton(page, 'Invite');
   const code = (await page.getByRole('img', { name: /^(\w ){5}\w$/ }).textContent()) ?? '';
 
@@ -38,8 +37,7 @@ test('an invite code lets a second account see the baby, and works only once', a
 
 test('an owner deletes the baby and then the account', async ({ page }) => {
   const { owner } = await openFamily(page);
-  await pressTab(page, 'More');
-  await pressButton(page, /^Settings/);
+  await openFromMore(page, /^Settings/);
   await pressButton(page, 'Delete account');
   await pressButton(page, 'Delete Mila’s profile');
   await pressButton(page, 'Delete permanently');

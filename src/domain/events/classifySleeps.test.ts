@@ -90,6 +90,15 @@ it.each([
   expect(createPlanInput({ ageWeeks, sleeps: [sleep], now }).sleeps[0].kind).toBe(expectedKind);
 });
 
+it("keeps a toddler's early night as night after a short waking", () => {
+  const sleeps = [
+    ['17:50', '20:00'],
+    ['20:10', 'tomorrow 06:30'],
+  ];
+
+  expect(createPlanInput({ ageWeeks: 120, sleeps, now: 'tomorrow 12:00' }).sleeps[0].kind).toBe('night');
+});
+
 it('treats an open sleep as forgotten once a later sleep is logged', () => {
   expect(
     classifyLog(

@@ -1,5 +1,3 @@
-import { clamp } from 'es-toolkit/math';
-
 import { getScheduleRule, isNewbornRule } from '../age/ageRule';
 import type { ScheduleSettings } from '../baby/baby';
 import { getLatestNapEnd } from '../schedule/projection';
@@ -32,17 +30,18 @@ function isEveningNap({ start, end }: SleepContent, { day, nextStart }: SleepCon
   );
 }
 
-/** True for the latest sleep if it starts too late for a planned nap, until 30 minutes awake have followed it. */
-function mayBeStartOfNight(
-  { start, end }: SleepContent,
-  { settings, day, nextStart, now }: SleepContext,
-): boolean {
-  if (nextStart !== Infinity) return false;
-  if (end !== null && getMinutesBetween(end, now) >= NIGHT_RESUME_MINUTES) return false;
+function isTooLateForNap(start: number, { settings, day }: SleepContext): boolean {
+  if (getMinutesBetween(start, day.bedWindowStart) > MAX_BEDTIME_LEAD_MINUTES) return false;
   const rule = getScheduleRule(settings, day.date);
-  if (isNewbornRule(rule)) return false;
-  const earliestStart = addMinutes(day.bedWindowStart, -MAX_BEDTIME_LEAD_MINUTES);
-  return start >= clamp(getLatestNapEnd({ day, rule }), earliestStart, day.bedWindowStart);
+  return !isNewbornRule(rule) && start >= Math.min(getLatestNapEnd({ day, rule }), day.bedWindowStart);
+}
+
+/** True while the sleep runs or can still resume, and once it has resumed inside the bed window. */
+function isContinuing({ end }: SleepContent, { day, nextStart, now }: SleepContext): boolean {
+  const isLatest = nextStart === Infinity;
+  if (end === null) return isLatest;
+  const isShortWake = getMinutesBetween(end, isLatest ? now : nextStart) < NIGHT_RESUME_MINUTES;
+  return isShortWake && (isLatest || end >= day.bedWindowStart);
 }
 
 function getSleepKind(sleep: SleepContent, context: SleepContext): SleepKind {
@@ -50,7 +49,7 @@ function getSleepKind(sleep: SleepContent, context: SleepContext): SleepKind {
   if (sleep.isKindOverridden) return sleep.kind;
   if (getMinutesBetween(lastNightEnd, sleep.start) <= NIGHT_RESUME_MINUTES) return 'night';
   if (sleep.start < day.wakeTime && !hasMorningWake) return 'night';
-  if (mayBeStartOfNight(sleep, context)) return 'night';
+  if (isContinuing(sleep, context) && isTooLateForNap(sleep.start, context)) return 'night';
   if (sleep.start >= day.earliestBedtime) return isEveningNap(sleep, context) ? 'nap' : 'night';
   // The cap keeps a forgotten afternoon timer from turning into a night.
   const end = sleep.end ?? Math.min(now, addMinutes(sleep.start, MAX_OPEN_MINUTES.nap));

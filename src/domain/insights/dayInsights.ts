@@ -6,6 +6,7 @@ import { sliceSleeps } from '../amount/sliceSleeps';
 import type { DiaperEvent, FeedingEvent, SleepKind } from '../events/event';
 import type { ClassifiedSleep, Sleep } from '../events/sleep';
 import { convertToMl, type VolumeUnit } from '../events/volume';
+import { getSleepsSinceZoneChange } from '../events/zoneChange';
 import { summarizeDay } from '../history/daySummary';
 import type { PlanInput } from '../schedule/planContext';
 import type { CalendarDate } from '../time/calendar';
@@ -76,7 +77,7 @@ function getDayInsights(
   // The slice reaches back to the previous noon, so that it holds the whole night before `date`.
   const sleeps = sliceSleeps(input.sleeps, { start: interval.start - DAY_MS / 2, end: interval.end });
   const nightBefore = getNightBefore(sleeps, settings, date, now);
-  const wakeWindows = findWakeWindows(sleeps, nightBefore, gaps).filter(
+  const wakeWindows = findWakeWindows(getSleepsSinceZoneChange(sleeps, settings), nightBefore, gaps).filter(
     ({ start }) => interval.start <= start && start < interval.end,
   );
   const summary = summarizeDay({ type: 'day', date, ...interval, entries, sleeps }, now, volumeUnit);

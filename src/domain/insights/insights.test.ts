@@ -1,5 +1,5 @@
 import { createDiaper, createFeeding } from '../../../tests/support/careEvents';
-import { createPlanInput, TODAY } from '../../../tests/support/fixtures';
+import { createPlanInput, parseTime, TODAY } from '../../../tests/support/fixtures';
 import { listDayInsights } from './dayInsights';
 import { buildInsights } from './insights';
 
@@ -88,6 +88,15 @@ describe('daily totals', () => {
 });
 
 describe('wake windows', () => {
+  it('omits those from before a change of time zone', () => {
+    const sleeps = [
+      ['09:00', '10:00'],
+      ['12:30', '13:30'],
+    ];
+
+    expect(getDay({ sleeps, timeZoneChangedAt: parseTime('tomorrow 07:30') }).wakeWindowMinutes).toEqual([]);
+  });
+
   it.each([
     [
       'measures the time between two naps',

@@ -3,8 +3,6 @@ const ESM_PACKAGES =
 
 const MARKDOWN_TRANSFORM = { '\\.md$': '<rootDir>/tests/support/assetPathTransformer.js' };
 
-const MULTI_DEVICE_TESTS = '**/sync/{faults,devices}.emulator.test.ts';
-
 const nodeProject = {
   testEnvironment: 'node',
   roots: [
@@ -46,13 +44,9 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'emulator',
-      testMatch: ['**/*.emulator.test.ts', `!${MULTI_DEVICE_TESTS}`],
-    },
-    {
-      ...nodeProject,
-      displayName: 'emulator',
-      testMatch: [MULTI_DEVICE_TESTS],
-      // Selects the WebChannel transport, as on a phone. With many listeners the emulator corrupts Node's gRPC frames.
+      testMatch: ['**/*.emulator.test.ts'],
+      setupFiles: ['<rootDir>/tests/support/setUpEmulatorTests.ts'],
+      // Selects the WebChannel transport, as on a phone. The emulator corrupts gRPC listen streams.
       moduleNameMapper: {
         '^@firebase/firestore$': '<rootDir>/node_modules/@firebase/firestore/dist/index.cjs.js',
       },

@@ -49,5 +49,3 @@ export async function createEmulatorBackend(): Promise<Backend> {
   }
   return { baby, owner, member, readRevisions, connect: connectToEmulators, advanceTime: delay };
 }
-
-export { waitUntil } from '../support/waitUntil';

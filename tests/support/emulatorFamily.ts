@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { DocumentReference } from 'firebase-admin/firestore';
-
 import { seedBaby, seedMembership } from '../../dev/seed/seedDatabase';
 import { getMemberships } from '../../functions/src/common/database';
 import type { Baby } from '../../src/domain/baby/baby';
@@ -32,18 +30,4 @@ export async function seedMembers(baby: Baby, memberCount: number) {
 export async function readRoles(baby: Baby) {
   const { docs } = await getMemberships().where('babyId', '==', baby.id).get();
   return Object.fromEntries(docs.map((document) => [document.data().userId, document.data().role]));
-}
-
-/** Resolves to the document's data as soon as `isReady` accepts it. */
-export function waitForDocument<T>(
-  reference: DocumentReference<T>,
-  isReady: (data: T | undefined) => boolean,
-) {
-  return new Promise<T | undefined>((resolve, reject) => {
-    const unsubscribe = reference.onSnapshot((snapshot) => {
-      if (!isReady(snapshot.data())) return;
-      unsubscribe();
-      resolve(snapshot.data());
-    }, reject);
-  });
 }

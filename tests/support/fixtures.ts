@@ -73,7 +73,7 @@ export function createSleep(start: string, end: string | null, fields: Partial<S
   return createEvent(createSleepContent(parseTime(start), end === null ? null : parseTime(end)), fields);
 }
 
-export type SleepSpec = Parameters<typeof createSleep>;
+type SleepSpec = Parameters<typeof createSleep>;
 
 /** Builds the planner's input the way the store does. Extra fields configure the baby. */
 export function createPlanInput({

@@ -1,12 +1,12 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { openApp, openFromMore, pressButton, pressTab, seedFamily, signIn } from '../support/browser';
-import { pauseFirestore } from '../support/firestoreRequests';
+import { blockFirestoreFrom } from '../support/firestoreRequests';
 import { captureScreen } from '../support/screenshot';
 
-async function signInWithPausedRequests(page: Page, bodyText: string) {
+async function signInWithBlockedRead(page: Page, readText: string) {
   const { owner } = await seedFamily();
-  await pauseFirestore(page, bodyText);
+  await blockFirestoreFrom(page, readText);
   await openApp(page);
   await signIn(page, owner.email);
 }
@@ -17,7 +17,7 @@ async function captureSkeleton(page: Page, name: string) {
 }
 
 test('first load: babies', async ({ page, context }) => {
-  await signInWithPausedRequests(page, '/babies/');
+  await signInWithBlockedRead(page, '/babies/');
   await captureSkeleton(page, 'start');
 
   await context.setOffline(true);
@@ -25,7 +25,7 @@ test('first load: babies', async ({ page, context }) => {
 });
 
 test('first load: log', async ({ page, context }) => {
-  await signInWithPausedRequests(page, 'syncedAt');
+  await signInWithBlockedRead(page, 'syncedAt');
   for (const tab of ['Today', 'History', 'Insights']) {
     await pressTab(page, tab);
     await captureSkeleton(page, tab.toLowerCase());

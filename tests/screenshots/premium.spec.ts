@@ -84,6 +84,15 @@ test('premium subscription', async ({ page }) => {
   await pressButton(page, 'Back');
   await pressButton(page, /^Premium/);
 
+  await pressInPanel(page, 'cancel');
+  await captureState(page, 'not-renewing', 'won’t renew');
+
+  await pressInPanel(page, 'gracePeriod');
+  await captureState(page, 'grace-period', 'to keep Premium');
+
+  await pressInPanel(page, 'pause');
+  await captureState(page, 'paused', 'Resume your subscription');
+
   await pressInPanel(page, 'hold');
   await captureState(page, 'on-hold', 'The store couldn’t take the payment.');
 

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { openFamily, openFromMore, pickValue, pressButton, seedMember } from '../support/browser';
 import { captureDialog, captureFullScreen, captureScreen } from '../support/screenshot';
 
@@ -26,6 +27,9 @@ test('settings and account deletion', async ({ page }) => {
   await expect(page.getByText('Sam is now the owner')).toBeVisible();
   await expect(page.getByText('Sam is now the owner')).toBeHidden();
   await captureFullScreen(page, 'delete-account-password');
+
+  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
+  await captureDialog(page, 'Delete my account', 'delete-account-dialog');
 });
 
 test('settings sheets and About', async ({ page }) => {
@@ -41,4 +45,12 @@ test('settings sheets and About', async ({ page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, /^About/);
   await captureFullScreen(page, 'about');
+});
+
+test('signing out with an unsent entry', async ({ page, context }) => {
+  await openFamily(page);
+  await context.setOffline(true);
+  await pressButton(page, /^Start sleep/);
+  await openFromMore(page, /^Settings/);
+  await captureDialog(page, 'Sign out', 'sign-out-dialog');
 });

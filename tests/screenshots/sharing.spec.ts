@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { seedBaby } from '../../dev/seed/seedDatabase';
 import { getBabies } from '../../functions/src/common/database';
 import { getMembershipReference } from '../../functions/src/common/membership';
 import {
@@ -85,6 +86,15 @@ test('sharing and settings as a member', async ({ page }) => {
   await pressButton(page, 'Join');
   await expect(page.getByText(/No invite has this code/)).toBeVisible();
   await captureScreen(page, 'join-error');
+});
+
+test('an invite for one of twins', async ({ page }) => {
+  const { owner, baby } = await openFamily(page);
+  await seedBaby(owner, { name: 'Noah', birthDate: baby.birthDate, createdAt: baby.createdAt + 1 });
+  await openFromMore(page, /^Sharing/);
+  await pressButton(page, 'Invite');
+  await expect(page.getByText('Share code')).toBeVisible();
+  await captureFullScreen(page, 'sharing-twins');
 });
 
 test('sharing with a load error', async ({ page }) => {

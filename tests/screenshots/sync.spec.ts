@@ -9,7 +9,7 @@ import {
   pressTab,
 } from '../support/browser';
 import { createEvent } from '../support/fixtures';
-import { captureScreen } from '../support/screenshot';
+import { captureDialog, captureScreen } from '../support/screenshot';
 
 async function reloadWithRow(page: Page, key: string, value: string) {
   await page.addInitScript(([rowKey, row]) => localStorage.setItem(rowKey, row), [key, value] as const);
@@ -45,6 +45,7 @@ test('sync states', async ({ page, context }) => {
   await pressTab(page, 'Today');
   await pressButton(page, '2 not sent');
   await captureScreen(page, 'sync-sheet-refused');
+  await captureDialog(page, 'Discard', 'sync-discard-dialog');
 
   await context.setOffline(true);
   await page.getByText('You’re offline').waitFor();

@@ -3,7 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { getTimeToday, openFamily, openFromMore, pressButton, TODAY } from '../support/browser';
 import { failFirestoreQueries, pauseFirestore } from '../support/firestoreRequests';
 import { generateHuckleberryCsv } from '../support/importFiles';
-import { captureFullScreen } from '../support/screenshot';
+import { captureDialog, captureFullScreen } from '../support/screenshot';
 
 const HISTORY = [
   generateHuckleberryCsv(150, getTimeToday('00:00')),
@@ -78,6 +78,17 @@ test('import: refusal, questions and offline', async ({ page }) => {
     await pressButton(page, 'Continue');
   }
   await captureStep(page, 'The import couldn’t start', 'import-offline');
+});
+
+test('import: stopping', async ({ page }) => {
+  await openFamily(page);
+  await openFromMore(page, /^Import/);
+  await chooseFiles(page, 'Choose files', { 'huckleberry.csv': HISTORY });
+  await expect(page.getByRole('heading', { name: '151 entries' })).toBeVisible();
+  await pauseFirestore(page);
+  await pressButton(page, 'Import 151 entries');
+  await expect(page.getByRole('heading', { name: 'Importing your history' })).toBeVisible();
+  await captureDialog(page, 'Back', 'import-stop-dialog');
 });
 
 test('export', async ({ page }) => {

@@ -87,7 +87,10 @@ export const captureFullScreen = (page: Page, name: string) =>
 
 /** Unlike a locator, the handle stays valid when a variant translates the button's label. */
 export const getButtonHandle = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).evaluateHandle((button) => button);
+  page
+    .getByRole('button', { name, exact: true })
+    .first()
+    .evaluateHandle((button) => button);
 
 /** Opens and cancels the dialog in each variant, because a dialog keeps the language in which it opened. */
 export async function captureDialog(page: Page, buttonName: string | RegExp, name: string) {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Tone } from '../theme/colors';
 import { useTheme } from '../theme/theme';
-import { radii, spacing } from '../theme/tokens';
+import { radii, SHARED_ROW_FONT_SCALE, spacing } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -21,7 +21,7 @@ export const Badge = memo(function Badge({ label, tone, icon, isFilled }: BadgeP
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: isFilled ? colors[tone] : tints[tone] }]}>
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.4}>
+      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={SHARED_ROW_FONT_SCALE}>
         {label}
       </Text>
     </Row>

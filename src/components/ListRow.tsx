@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/tokens';
+import { SHARED_ROW_FONT_SCALE, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { ItemText, type ItemTextProps } from './ItemText';
 import { Text } from './Text';
@@ -32,7 +32,12 @@ export function ListRow({ leading, value, trailing, isSelected, onPress, ...text
       {leading}
       <ItemText {...text} />
       {value !== undefined && (
-        <Text color="textSecondary" align="right" maxFontSizeMultiplier={1.4} style={styles.value}>
+        <Text
+          color="textSecondary"
+          align="right"
+          maxFontSizeMultiplier={SHARED_ROW_FONT_SCALE}
+          style={styles.value}
+        >
           {value}
         </Text>
       )}

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useTheme } from '../theme/theme';
-import { radii, sizes, spacing } from '../theme/tokens';
+import { radii, SHARED_ROW_FONT_SCALE, sizes, spacing } from '../theme/tokens';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -51,7 +51,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="bodyStrong"
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={SHARED_ROW_FONT_SCALE}
               >
                 {option.label}
               </Text>

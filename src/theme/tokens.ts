@@ -46,3 +46,6 @@ export type TextVariant = keyof typeof typography;
 
 /** The font scale limit for text inside a shape of fixed size, such as the day arc or the sleep button. */
 export const FIXED_LAYOUT_FONT_SCALE = 1.2;
+
+/** The font scale limit for text that shares its row with other text or controls. */
+export const SHARED_ROW_FONT_SCALE = 1.4;

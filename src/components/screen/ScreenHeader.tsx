@@ -3,7 +3,7 @@ import { Fragment, type ComponentType, type PropsWithChildren, type ReactNode } 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme/tokens';
+import { SHARED_ROW_FONT_SCALE, sizes, spacing } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
 import { Text } from '../Text';
@@ -48,7 +48,7 @@ export function StackHeader({ title, trailing }: HeaderProps) {
         variant="subheading"
         align="center"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={SHARED_ROW_FONT_SCALE}
         style={styles.stackTitle}
       >
         {title}

@@ -10,6 +10,7 @@ import { getMinutesBetween, type Interval } from '../../domain/time/duration';
 import { useBaby } from '../../hooks/useBaby';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { SHARED_ROW_FONT_SCALE } from '../../theme/tokens';
 
 function Calculation({ wake, range }: { wake: number; range: Interval }) {
   const { t } = useTranslation();
@@ -33,7 +34,7 @@ function Calculation({ wake, range }: { wake: number; range: Interval }) {
               : undefined
           }
           trailing={
-            <Text variant="subheading" isTabular maxFontSizeMultiplier={1.4}>
+            <Text variant="subheading" isTabular maxFontSizeMultiplier={SHARED_ROW_FONT_SCALE}>
               {formatTime(time)}
             </Text>
           }

@@ -14,6 +14,7 @@ import { getAgeRule, isNewbornRule, type AgeRule } from '../../domain/age/ageRul
 import { getWakeWindowMinutes } from '../../domain/schedule/sleepModel';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { SHARED_ROW_FONT_SCALE } from '../../theme/tokens';
 import { AgePicker } from './AgePicker';
 import { ArticleRow } from './ArticleRow';
 import { useBabyAge } from './useBabyAge';
@@ -37,7 +38,7 @@ function WindowList({ rule }: { rule: AgeRule }) {
                   : t('learn.calculator.beforeNap', { number: napIndex + 1 })
               }
               trailing={
-                <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.4}>
+                <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={SHARED_ROW_FONT_SCALE}>
                   {formatDuration(getWakeWindowMinutes(rule, napIndex))}
                 </Text>
               }

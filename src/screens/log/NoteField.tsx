@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { TextField } from '../../components/inputs/TextField';
 import { Text } from '../../components/Text';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme/tokens';
 
 interface NoteFieldProps {
@@ -15,6 +16,7 @@ interface NoteFieldProps {
 /** Accepts text past `maxLength`, so that a pasted note is refused with an error and never cut silently. */
 export function NoteField({ value, maxLength, error, onChange }: NoteFieldProps) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const length = value?.length ?? 0;
   return (
     <TextField
@@ -28,14 +30,16 @@ export function NoteField({ value, maxLength, error, onChange }: NoteFieldProps)
       error={error}
       onChangeText={(text) => onChange(text || null)}
       trailing={
-        <Text
-          variant="caption"
-          color={length > maxLength ? 'error' : 'textSecondary'}
-          isTabular
-          style={styles.counter}
-        >
-          {length}/{maxLength}
-        </Text>
+        (length > 0 || !hasLargeText) && (
+          <Text
+            variant="caption"
+            color={length > maxLength ? 'error' : 'textSecondary'}
+            isTabular
+            style={styles.counter}
+          >
+            {length}/{maxLength}
+          </Text>
+        )
       }
     />
   );

@@ -15,7 +15,7 @@ import {
 } from '../../domain/events/quantity';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../theme/theme';
-import { sizes, spacing, typography } from '../../theme/tokens';
+import { SHARED_ROW_FONT_SCALE, sizes, spacing, typography } from '../../theme/tokens';
 
 const BUTTON_SIZE = 56;
 const PLACEHOLDER = '0';
@@ -83,7 +83,12 @@ export function QuantityStepper({
               style={[styles.input, { color: error ? colors.error : colors.text }]}
             />
           </View>
-          <Text aria-hidden variant="bodyStrong" maxFontSizeMultiplier={1.4} style={styles.unit}>
+          <Text
+            aria-hidden
+            variant="bodyStrong"
+            maxFontSizeMultiplier={SHARED_ROW_FONT_SCALE}
+            style={styles.unit}
+          >
             {unit}
           </Text>
         </Row>

@@ -10,7 +10,7 @@ import { getMonthlyPrice, MONTH_COUNT_BY_PLAN, type Offer } from '../../domain/p
 import { useAppSelector } from '../../hooks/useStore';
 import { selectLanguageTag } from '../../store/preferences/preferenceSelectors';
 import { useTheme } from '../../theme/theme';
-import { radii, spacing } from '../../theme/tokens';
+import { radii, SHARED_ROW_FONT_SCALE, spacing } from '../../theme/tokens';
 
 interface PlanOptionProps {
   offer: Offer;
@@ -53,7 +53,12 @@ export function PlanOption({ offer, savingPercent, isSelected, onPress }: PlanOp
         <Icon name="circle-outline" color="textSecondary" />
       )}
       <ItemText title={t('format.months', { count: MONTH_COUNT_BY_PLAN[offer.plan] })} subtitle={subtitle} />
-      <Text variant="subheading" align="right" maxFontSizeMultiplier={1.4} style={styles.price}>
+      <Text
+        variant="subheading"
+        align="right"
+        maxFontSizeMultiplier={SHARED_ROW_FONT_SCALE}
+        style={styles.price}
+      >
         {offer.displayPrice}
       </Text>
     </Card>

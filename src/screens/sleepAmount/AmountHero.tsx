@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import type { SleepAmount } from '../../domain/amount/sleepAmount';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../theme/theme';
-import { radii, spacing } from '../../theme/tokens';
+import { radii, SHARED_ROW_FONT_SCALE, spacing } from '../../theme/tokens';
 import { DIAL_COLORS, DIAL_SIZE, SleepDial } from './SleepDial';
 import { STATUS_APPEARANCE } from './statusAppearance';
 
@@ -26,10 +26,10 @@ export function AmountHero({ amount }: { amount: SleepAmount }) {
     <Row key={kind} accessible gap="sm" align="stretch">
       <View style={[styles.swatch, { backgroundColor: colors[DIAL_COLORS[kind]] }]} />
       <Column>
-        <Text variant="caption" color="onSkySecondary" maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" color="onSkySecondary" maxFontSizeMultiplier={SHARED_ROW_FONT_SCALE}>
           {t(`sleepAmount.part.${kind}`)}
         </Text>
-        <Text variant="subheading" color="onSky" maxFontSizeMultiplier={1.4}>
+        <Text variant="subheading" color="onSky" maxFontSizeMultiplier={SHARED_ROW_FONT_SCALE}>
           {formatDuration(minutes)}
         </Text>
       </Column>

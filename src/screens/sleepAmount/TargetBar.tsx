@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import type { AgeRule } from '../../domain/age/ageRule';
 import { applyOpacity, type ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
-import { radii } from '../../theme/tokens';
+import { radii, SHARED_ROW_FONT_SCALE } from '../../theme/tokens';
 
 const SCALE_MARGIN_HOURS = 4;
 
@@ -57,7 +57,7 @@ export function TargetBar({ totalMinutes, rule }: TargetBarProps) {
         variant="caption"
         color="textSecondary"
         align="center"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={SHARED_ROW_FONT_SCALE}
         style={{ marginLeft: toPercentage(min - SCALE_MARGIN_HOURS, rule) }}
       >
         {t('sleepAmount.target', { min, max })}

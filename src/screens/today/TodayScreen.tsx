@@ -1,5 +1,4 @@
 import { Screen } from '../../components/screen/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { useBaby } from '../../hooks/useBaby';
 import { useIsLogLoading } from '../../hooks/useIsLogLoading';
 import { FullScheduleCountdown } from '../advice/FullScheduleCountdown';
@@ -11,6 +10,7 @@ import { ScheduleHero } from './hero/ScheduleHero';
 import { TodayNotice } from './notices/TodayNotice';
 import { TodayTimeline } from './timeline/TodayTimeline';
 import { TodayHeader } from './TodayHeader';
+import { TodaySkeleton } from './TodaySkeleton';
 
 export function TodayScreen() {
   const { id: babyId } = useBaby();
@@ -18,7 +18,7 @@ export function TodayScreen() {
   return (
     <Screen header={<TodayHeader />} footer={<ActionBar />}>
       {isLoading ? (
-        <Skeleton heights={[276, 120, 80]} />
+        <TodaySkeleton />
       ) : (
         <>
           <ScheduleHero />

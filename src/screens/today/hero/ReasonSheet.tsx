@@ -9,7 +9,7 @@ import { addMinutes } from '../../../domain/time/duration';
 import { useBabySelector } from '../../../hooks/useBaby';
 import { useAppNavigation } from '../../../navigation/routes';
 import { selectIsEveningNapRunning } from '../../../store/schedule/promptSelectors';
-import { FIXED_LAYOUT_FONT_SCALE } from '../../../theme/tokens';
+import { SHARED_ROW_FONT_SCALE } from '../../../theme/tokens';
 import { ScheduleModeSetting } from '../../personalization/ScheduleModeSetting';
 import { useTextContext } from '../textContext';
 import { explainReason } from './reasonText';
@@ -35,7 +35,7 @@ function Calculation({ sleep, plan }: { sleep: PlannedSleep; plan: DayPlan }) {
           leading={<IconTile icon={sleep.kind === 'bedtime' ? 'weather-night' : 'sleep'} tone="nap" />}
           title={t(`today.hero.label.${sleep.kind}`)}
           trailing={
-            <Text variant="heading" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
+            <Text variant="heading" maxFontSizeMultiplier={SHARED_ROW_FONT_SCALE}>
               {formatTime(sleep.dueAt)}
             </Text>
           }

@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../theme/tokens';
-import { Card } from './Card';
 import { Column, Row } from './Layout';
-import { SkeletonBlock, SkeletonGroup } from './SkeletonParts';
+import { SkeletonBlock, SkeletonGroup, SkeletonItem } from './SkeletonParts';
 import { TimelineRail } from './timeline/TimelineRail';
 
 interface ListSkeletonProps {
@@ -25,13 +24,7 @@ export function ListSkeleton({ rowCount, isTimeline }: ListSkeletonProps) {
         {Array.from({ length: rowCount }, (_, index) => (
           <Row key={index} align="stretch" style={{ opacity: 1 - index / (rowCount + 2) }}>
             {isTimeline && <TimelineRail />}
-            <Card style={styles.card}>
-              <SkeletonBlock width={40} height={40} />
-              <Column isFlexible gap="sm">
-                <SkeletonBlock width="60%" />
-                <SkeletonBlock width="35%" />
-              </Column>
-            </Card>
+            <SkeletonItem style={styles.item} />
           </Row>
         ))}
       </Column>
@@ -42,11 +35,5 @@ export function ListSkeleton({ rowCount, isTimeline }: ListSkeletonProps) {
 const styles = StyleSheet.create({
   heading: { paddingTop: spacing.lg },
   rows: { marginVertical: -spacing.xs },
-  card: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginVertical: spacing.xs,
-    padding: spacing.md,
-  },
+  item: { marginVertical: spacing.xs },
 });

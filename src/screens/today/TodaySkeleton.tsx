@@ -1,21 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { Column, Row } from '../../components/Layout';
-import { SkeletonBlock, SkeletonGroup } from '../../components/SkeletonParts';
-import { radii, spacing } from '../../theme/tokens';
-
-function CareCardSkeleton() {
-  return (
-    <Card style={styles.careCard}>
-      <SkeletonBlock width={40} height={40} />
-      <Column isFlexible gap="sm">
-        <SkeletonBlock width="50%" />
-        <SkeletonBlock width="85%" />
-      </Column>
-    </Card>
-  );
-}
+import { Row } from '../../components/Layout';
+import { SkeletonBlock, SkeletonGroup, SkeletonItem } from '../../components/SkeletonParts';
+import { radii } from '../../theme/tokens';
 
 export function TodaySkeleton() {
   return (
@@ -31,8 +19,8 @@ export function TodaySkeleton() {
         <SkeletonBlock width="100%" />
       </Card>
       <Row gap="md">
-        <CareCardSkeleton />
-        <CareCardSkeleton />
+        <SkeletonItem />
+        <SkeletonItem />
       </Row>
     </SkeletonGroup>
   );
@@ -40,5 +28,4 @@ export function TodaySkeleton() {
 
 const styles = StyleSheet.create({
   hero: { aspectRatio: 1.3, alignItems: 'center', justifyContent: 'center', borderRadius: radii.hero },
-  careCard: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: spacing.md },
 });

@@ -61,7 +61,7 @@ export function HeroCard({
       >
         {arc ? <DayArc {...arc} /> : <Waves height={36} />}
         {!arc && (
-          <View style={{ marginBottom: spacing.lg * scale }}>
+          <View style={{ marginBottom: spacing.sm * scale }}>
             <Moon size={44 * scale} />
           </View>
         )}

@@ -68,6 +68,26 @@ test('Save tapped twice logs one event in each form', async ({ page }) => {
   await expect(page.getByText('Merge into one')).toBeHidden();
 });
 
+test('a sheet that is saved before it has opened does not stay open', async ({ page }) => {
+  await openFamily(page);
+
+  await page.getByRole('button', { name: 'Diaper', exact: true }).evaluate((diaperButton: HTMLElement) => {
+    const observer = new MutationObserver(() => {
+      const saveButton = [...document.querySelectorAll('button')].find(
+        ({ textContent }) => textContent === 'Save',
+      );
+      if (!saveButton) return;
+      observer.disconnect();
+      saveButton.click();
+    });
+    observer.observe(document.body, { subtree: true, childList: true });
+    diaperButton.click();
+  });
+
+  await expect(page.getByText('Just now')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('scrolling History loads the days before the cache', async ({ page }) => {
   const events = Array.from({ length: 70 }, (_, dayIndex) => ({
     type: 'diaper' as const,

@@ -56,7 +56,10 @@ export function Sheet({
   }, [onRequestClose]);
   const requestClose = useCallback(() => closeHandlerRef.current?.(), []);
 
+  // Unlike `modalRef`, this keeps its value after this component has unmounted.
+  const presentedModalRef = useRef<BottomSheetModal>(null);
   useEffect(() => {
+    presentedModalRef.current = modalRef.current;
     modalRef.current?.present();
     const unregisterSheet = registerSheet();
     const unsubscribeFromBackButton = device.subscribeToBackButton(requestClose);
@@ -66,6 +69,12 @@ export function Sheet({
       unsubscribeFromBackButton();
     };
   }, [device, registerSheet, requestClose]);
+
+  function handleOpened() {
+    if (closeHandlerRef.current) focusTitle();
+    // The library still opens a sheet that unmounted before its opening animation began.
+    else presentedModalRef.current?.dismiss();
+  }
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,
@@ -86,7 +95,7 @@ export function Sheet({
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      onChange={(snapIndex) => snapIndex === 0 && focusTitle()}
+      onChange={(snapIndex) => snapIndex === 0 && handleOpened()}
       onDismiss={requestClose}
     >
       <BottomSheetScrollView

@@ -23,7 +23,14 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'tests/acceptance' },
-    { name: 'bench', testDir: 'bench', testMatch: '*.browser.bench.ts', workers: 1 },
+    {
+      name: 'bench',
+      testDir: 'bench',
+      testMatch: '*.browser.bench.ts',
+      workers: 1,
+      // The emulator answers the first load of a 30-year log slowly.
+      expect: { timeout: 300_000 },
+    },
     { name: 'screenshots', testDir: 'tests/screenshots', use: { deviceScaleFactor: 1.5 } },
   ],
   webServer: { command: 'tsx dev/server/servePreview.ts', url: baseURL, timeout: 900_000 },
